@@ -1,0 +1,1 @@
+export const STATION_WATERBODIES = new Map<string, string | null>();
