@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function FavoritesScreen() {
+  return <Screen title="Favorites">{null}</Screen>;
+}
