@@ -1,0 +1,65 @@
+import type { StationFormatter } from '../stationFormatter';
+import { DAY_MS, getCalendarDate, HOUR_MS, type TimeRange } from '../time';
+import { formatDate, formatDuration } from '../timeFormat';
+import type { Sample } from '../timeline';
+
+import type { Comparison, PlannerQuery } from './query';
+import { formatThreshold } from './threshold';
+
+export const ESTIMATE_NOTICE = 'Times are estimates, interpolated between NOAA’s table values.';
+
+const CONDITION_LABELS: Record<Comparison, string> = {
+  heightBelow: 'Tide below',
+  heightAbove: 'Tide above',
+  speedBelow: 'Current under',
+};
+
+export const EXTREME_LABELS: Record<Comparison, string> = {
+  heightBelow: 'Lowest',
+  heightAbove: 'Highest',
+  speedBelow: 'Weakest',
+};
+
+/** "Tide below 0.0 ft MLLW" or "Current under 0.5 kn" */
+export function formatCondition(
+  { comparison, threshold }: PlannerQuery,
+  variant: string,
+  { unit }: StationFormatter,
+): string {
+  const condition = `${CONDITION_LABELS[comparison]} ${formatThreshold(threshold, unit)} ${unit}`;
+  return comparison === 'speedBelow' ? condition : `${condition} ${variant}`;
+}
+
+/**
+ * "11:46 AM – 3:15 PM", or "11:10 PM – Sat 1:05 AM" when the interval ends on a later date.
+ * Both ends name their zone when the clocks change between them.
+ */
+export function formatInterval({ startMs, endMs }: TimeRange, formatter: StationFormatter): string {
+  const { timeZone, formatZone } = formatter;
+  const hasOneZone = formatZone(startMs) === formatZone(endMs);
+  const formatTime = hasOneZone ? formatter.formatTime : formatter.formatZonedTime;
+  const endDate = getCalendarDate(endMs, timeZone);
+  if (endDate === getCalendarDate(startMs, timeZone)) {
+    return `${formatTime(startMs)} – ${formatTime(endMs)}`;
+  }
+  const endDateText = formatDate(endDate, endMs - startMs < DAY_MS ? 'weekday' : 'monthDay');
+  return `${formatTime(startMs)} – ${endDateText} ${formatTime(endMs)}`;
+}
+
+/** "3 h 29 min", or "12 d 4 h" from two days on. */
+export function formatIntervalDuration({ startMs, endMs }: TimeRange): string {
+  const durationMs = endMs - startMs;
+  if (durationMs < 2 * DAY_MS) return formatDuration(durationMs);
+  return `${Math.floor(durationMs / DAY_MS)} d ${Math.floor((durationMs % DAY_MS) / HOUR_MS)} h`;
+}
+
+/** "Lowest -1.2 ft", "Weakest 0.2 kn" or "Slack" */
+export function formatExtreme(
+  extreme: Sample,
+  comparison: Comparison,
+  formatter: StationFormatter,
+): string {
+  return comparison === 'speedBelow' && extreme.value === 0
+    ? 'Slack'
+    : `${EXTREME_LABELS[comparison]} ${formatter.formatValue(extreme.value)}`;
+}

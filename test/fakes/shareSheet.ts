@@ -1,0 +1,16 @@
+/** A ShareSheet that records in `texts` and `files`. Set `isFailing` to make every call reject. */
+export function createFakeShareSheet() {
+  async function record(items, item) {
+    if (shareSheet.isFailing) throw new Error('Simulated failure to open the share sheet.');
+    items.push(item);
+  }
+
+  const shareSheet = {
+    texts: [],
+    files: [],
+    isFailing: false,
+    shareText: (_title, text) => record(shareSheet.texts, text),
+    shareFile: (_title, file) => record(shareSheet.files, file),
+  };
+  return shareSheet;
+}
