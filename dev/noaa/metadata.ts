@@ -11,20 +11,18 @@ function createSharedFields({ id, name, lat, lon }: Station) {
   return { id, name, lat, lng: lon };
 }
 
-function createTideList(stations: readonly Station[]) {
-  const rows = stations
-    .filter((station) => station.type === 'tide')
-    .map((station) => ({
-      ...createSharedFields(station),
-      state: station.state ?? '',
-      type: station.isReference ? 'R' : 'S',
-    }));
+function createTideList() {
+  const rows = BUNDLED_STATIONS.filter((station) => station.type === 'tide').map((station) => ({
+    ...createSharedFields(station),
+    state: station.state ?? '',
+    type: station.isReference ? 'R' : 'S',
+  }));
   return { count: rows.length, units: null, stations: rows };
 }
 
-function createCurrentList(stations: readonly Station[], isMetric: boolean) {
+function createCurrentList(isMetric: boolean) {
   const feetPerUnit = isMetric ? FEET_PER_METER : 1;
-  const rows = stations.flatMap((station) =>
+  const rows = BUNDLED_STATIONS.flatMap((station) =>
     station.bins.map(({ num, depthFt, predictionClass }) => ({
       ...createSharedFields(station),
       currbin: num,
@@ -35,13 +33,13 @@ function createCurrentList(stations: readonly Station[], isMetric: boolean) {
   return { count: rows.length, units: isMetric ? 'meters' : 'feet', stations: rows };
 }
 
-/** Serves `stations` as NOAA's two station lists. */
-export function createMetadataRouter(stations: readonly Station[] = BUNDLED_STATIONS): Router {
+/** Serves the bundled catalog as NOAA's two station lists. */
+export function createMetadataRouter(): Router {
   return Router().get(STATION_LIST_PATH, ({ query }, response) => {
     if (query.type === 'tidepredictions') {
-      response.json(createTideList(stations));
+      response.json(createTideList());
     } else if (query.type === 'currentpredictions') {
-      response.json(createCurrentList(stations, query.units === 'metric'));
+      response.json(createCurrentList(query.units === 'metric'));
     } else {
       response.status(400).json({ errorMsg: 'type must be tidepredictions or currentpredictions' });
     }

@@ -5,6 +5,7 @@ import { createStation, stationSchema, type StationRecord } from '@/domain/catal
 import { getDistanceNmi } from '@/domain/geo';
 import type { Station } from '@/domain/station';
 
+import { completeName } from './completeName';
 import { findSectorName, OUTSIDE_SECTORS } from './sectors';
 import type { CatalogSources } from './sources';
 import { createOpenSeaFinder } from './waterbody/openSea';
@@ -54,20 +55,24 @@ export function buildCatalog(sources: CatalogSources): Station[] {
     const isDomestic = zone.countryCode === 'US' || TERRITORY_CODES.includes(zone.countryCode);
     const region = regions.get(id);
     const publishedDatums = datums.get(id)?.datums ?? [];
-    return createStation(record, {
-      state: findState(id, zone.countryCode),
-      timeZone: zone.timeZone,
-      uscgSector: isDomestic ? findSectorName(sources.sectors, record) : OUTSIDE_SECTORS,
-      datums: publishedDatums.length > 0 ? publishedDatums : ['STND'],
-      ...selectWaterbody({
-        ...record,
-        xtideName: region?.xtideName ?? null,
-        // NOAA files some foreign stations under the wrong heading.
-        regionHeading: isDomestic ? (region?.noaaRegion ?? region?.inferredRegion ?? null) : null,
-        osmWaterbodies: osmWaterbodies.get(id)?.waterbodies ?? [],
-        findOpenSea: () => (isDomestic ? findOpenSea(record) : null),
-      }),
-    });
+    const xtideName = region?.xtideName ?? null;
+    return createStation(
+      { ...record, name: completeName(record.name, xtideName) },
+      {
+        state: findState(id, zone.countryCode),
+        timeZone: zone.timeZone,
+        uscgSector: isDomestic ? findSectorName(sources.sectors, record) : OUTSIDE_SECTORS,
+        datums: publishedDatums.length > 0 ? publishedDatums : ['STND'],
+        ...selectWaterbody({
+          ...record,
+          xtideName,
+          // NOAA files some foreign stations under the wrong heading.
+          regionHeading: isDomestic ? (region?.noaaRegion ?? region?.inferredRegion ?? null) : null,
+          osmWaterbodies: osmWaterbodies.get(id)?.waterbodies ?? [],
+          findOpenSea: () => (isDomestic ? findOpenSea(record) : null),
+        }),
+      },
+    );
   }
 
   const stations = fillMissingStates(sources.records.map(buildStation));

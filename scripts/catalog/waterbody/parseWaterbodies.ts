@@ -3,7 +3,7 @@ import type { Coordinates } from '@/domain/geo';
 import { NAME_CORRECTIONS, REJECTED_NAMES } from './corrections';
 import { getWaterbodyType, isNamedWaterbody } from './waterbodyTypes';
 
-export interface WaterbodyMention {
+interface WaterbodyMention {
   name: string;
   /** True when the text places the station relative to the waterbody: "2 miles south of". */
   isLandmark: boolean;

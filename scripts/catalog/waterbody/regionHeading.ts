@@ -1,6 +1,7 @@
 import type { Coordinates } from '@/domain/geo';
 
 import { parseWaterbodies } from './parseWaterbodies';
+import { isNamedWaterbody } from './waterbodyTypes';
 
 /** Headings that list more than the waterbody they name. */
 const BROAD_HEADING = / and |&|etc\.|^(Behm Canal|San Pedro Channel|Winyah Bay)$/;
@@ -16,6 +17,7 @@ interface RegionHeading {
 
 /** "Core, Back, and Bogue Sounds" becomes "Core Sound, Back Sound, Bogue Sound". */
 function splitSeries(heading: string): string {
+  if (isNamedWaterbody(heading)) return heading;
   const series = heading.replace(/,? (and|&) /g, ', ');
   return series.endsWith(' Sounds') ? series.replace(/,| Sounds$/g, ' Sound,') : series;
 }

@@ -6,7 +6,7 @@ import { parseRegionHeading } from './regionHeading';
 import { STATION_WATERBODIES } from './stationWaterbodies';
 import { getWaterbodyType, isFjordCoast } from './waterbodyTypes';
 
-export interface WaterbodyEvidence extends Coordinates {
+interface WaterbodyEvidence extends Coordinates {
   id: string;
   name: string;
   xtideName: string | null;

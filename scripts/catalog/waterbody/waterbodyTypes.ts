@@ -8,9 +8,20 @@ const SUFFIX_TERMS: Record<WaterbodyType, string[]> = {
   sound: ['Sound'],
   'ocean coast': ['Ocean', 'Sea'],
   harbor: ['Harbor', 'Roads'],
-  strait: 'Strait Channel Pass Passage Narrows Inlet Canal Cut Cutoff Thorofare Reach Gut'.split(
-    ' ',
-  ),
+  strait: [
+    'Strait',
+    'Channel',
+    'Pass',
+    'Passage',
+    'Narrows',
+    'Inlet',
+    'Canal',
+    'Cut',
+    'Cutoff',
+    'Thorofare',
+    'Reach',
+    'Gut',
+  ],
   'lake/other': ['Lake', 'Pond', 'Lagoon', 'Waterway'],
 };
 
@@ -26,12 +37,10 @@ const PREFIX_TERMS: Partial<Record<WaterbodyType, string[]>> = {
 /** Waterbodies whose name has no term, or a misleading one. */
 const NAMED_WATERBODIES: Partial<Record<WaterbodyType, string[]>> = {
   bay: [
+    'Affleck Canal',
     'Bay Gardene',
     "Bay Pomme d'Or",
-    'Affleck Canal',
     'Bradfield Canal',
-    'Portland Canal',
-    'Port Ludlow',
     'Duncan Canal',
     'Gulf of Esquibel',
     'Hood Canal',
@@ -39,9 +48,11 @@ const NAMED_WATERBODIES: Partial<Record<WaterbodyType, string[]>> = {
     'Lynn Canal',
     'Passage Canal',
     'Port Gardner',
+    'Port Ludlow',
     'Port Madison',
     'Port Orchard',
     'Port Susan',
+    'Portland Canal',
     'Seymour Canal',
   ],
   'ocean coast': ['San Pedro Channel', 'Santa Barbara Channel'],
@@ -51,6 +62,8 @@ const NAMED_WATERBODIES: Partial<Record<WaterbodyType, string[]>> = {
     'Admiralty Inlet',
     'Arthur Kill',
     'Chesapeake and Delaware Canal',
+    'Dixon Entrance',
+    'Friar Roads',
     'Golden Gate',
     'Hell Gate',
     'Kill Van Kull',

@@ -47,10 +47,13 @@ export function isPlausibleList(bundle: readonly Station[], records: StationReco
   });
 }
 
-function reconcilePosition(station: Station, record: StationRecord): StationRecord {
+/** `record` with the corrections that the bundled `station` carries. */
+function keepCorrections(station: Station, record: StationRecord): StationRecord {
   const moveNmi = getDistanceNmi(station, record);
-  const isRealMove = moveNmi >= MIN_MOVE_NMI && moveNmi <= MAX_MOVE_NMI;
-  return isRealMove ? record : { ...record, lat: station.lat, lon: station.lon };
+  const { lat, lon } = moveNmi >= MIN_MOVE_NMI && moveNmi <= MAX_MOVE_NMI ? record : station;
+  // The bundle completes a name such as "North end" to "Woods Hole, north end".
+  const isCompletedName = station.name.toLowerCase().endsWith(`, ${record.name.toLowerCase()}`);
+  return { ...record, name: isCompletedName ? station.name : record.name, lat, lon };
 }
 
 function createAddedStation(bundle: readonly Station[], record: StationRecord): Station | null {
@@ -86,7 +89,7 @@ export function computeCatalogDiff(
   for (const [id, record] of recordsById) {
     const bundledStation = bundleById.get(id);
     if (bundledStation) {
-      const after = reconcilePosition(bundledStation, record);
+      const after = keepCorrections(bundledStation, record);
       if (!areRecordsEqual(bundledStation, after)) {
         diff.changed.push({ before: toStationRecord(bundledStation), after });
       }
@@ -112,17 +115,28 @@ const stationBisector = bisector(compareStations);
  * the bundle's row wins wherever it is not the one that `diff` was computed against.
  */
 export function applyCatalogDiff(bundle: readonly Station[], diff: CatalogDiff): Station[] {
-  const bundleById = indexById(bundle);
-  const changedStations = diff.changed.flatMap(({ before, after }) => {
-    const station = bundleById.get(before.id.toLowerCase());
-    return station && areRecordsEqual(station, before) ? [createStation(after, station)] : [];
-  });
-  const addedStations = diff.added.filter(({ id }) => !bundleById.has(id.toLowerCase()));
-  const removedById = indexById([...diff.dropped, ...changedStations]);
+  const droppedById = indexById(diff.dropped);
+  const changesById = indexById(
+    diff.changed.map((change) => ({ ...change, id: change.before.id })),
+  );
+  const unsortedById = indexById(diff.added);
+  const stations: Station[] = [];
 
-  // Inserting a few rows is much cheaper at start-up than sorting the catalog again.
-  const stations = bundle.filter(({ id }) => !removedById.has(id.toLowerCase()));
-  for (const station of [...changedStations, ...addedStations]) {
+  for (const bundledStation of bundle) {
+    const id = bundledStation.id.toLowerCase();
+    unsortedById.delete(id);
+    if (droppedById.has(id)) continue;
+    const change = changesById.get(id);
+    const station =
+      change && areRecordsEqual(bundledStation, change.before)
+        ? createStation(change.after, bundledStation)
+        : bundledStation;
+    if (station.name === bundledStation.name) stations.push(station);
+    else unsortedById.set(id, station);
+  }
+
+  // Inserting the new and renamed rows is much cheaper at start-up than sorting again.
+  for (const station of unsortedById.values()) {
     stations.splice(stationBisector.right(stations, station), 0, station);
   }
   return stations;

@@ -33,7 +33,7 @@ export const stationSchema: z.ZodType<Station> = stationRecordSchema.extend({
 });
 
 /** The fields of a station that other sources give. `datums` is empty when they are unknown. */
-export type DerivedFields = Omit<Station, keyof StationRecord | 'defaultBin'>;
+type DerivedFields = Omit<Station, keyof StationRecord | 'defaultBin'>;
 
 /** The shallowest bin that has predictions, or the shallowest bin when none has. */
 export function findDefaultBin(bins: Bin[]): Bin | undefined {
