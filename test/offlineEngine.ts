@@ -1,6 +1,6 @@
 import { getCacheStatus } from '@/domain/cacheStatus';
+import { selectStationCache } from '@/domain/stationCache';
 import { BUNDLED_STATIONS } from '@/services/catalog/bundledStations';
-import { selectStationCache } from '@/services/predictionCache/predictionCache';
 import { loadCacheStore } from '@/stores/cacheStore';
 import { loadFavoritesStore } from '@/stores/favoritesStore';
 

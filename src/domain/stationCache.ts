@@ -22,7 +22,7 @@ export const refreshFailureSchema = z.object({
 export type RefreshFailure = z.infer<typeof refreshFailureSchema>;
 export type FailureReason = RefreshFailure['reason'];
 
-export type RefreshOutcome = 'saved' | 'unknownStation' | FailureReason;
+export type RefreshOutcome = 'saved' | 'cancelled' | 'unknownStation' | FailureReason;
 
 export type StoredRecord = CacheRecord & { sizeBytes: number };
 
@@ -47,6 +47,13 @@ export const EMPTY_STATION_CACHE: StationCache = {
   failure: null,
   isRefreshing: false,
 };
+
+/** Keyed by station id. */
+export type StationCaches = ReadonlyMap<string, StationCache>;
+
+export function selectStationCache(caches: StationCaches, stationId: string): StationCache {
+  return caches.get(stationId) ?? EMPTY_STATION_CACHE;
+}
 
 export function findRecord(cache: StationCache, variant: string): StoredRecord | undefined {
   return cache.records.find((record) => record.variant === variant);

@@ -3,8 +3,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/contexts/DependencyProvider';
 import { findFavorite } from '@/domain/favorites';
-import { EMPTY_STATION_CACHE, type StationCache } from '@/domain/stationCache';
-import { selectStationCache } from '@/services/predictionCache/predictionCache';
+import { EMPTY_STATION_CACHE, selectStationCache, type StationCache } from '@/domain/stationCache';
 
 /** Empty unless the station is a favorite: the records of a removed one only await Undo. */
 export function useStationCache(stationId: string): StationCache {

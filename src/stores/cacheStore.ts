@@ -1,24 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { StationRefresh } from '@/domain/cacheSummary';
 import { getStationId } from '@/domain/favorites';
-import type { RefreshOutcome } from '@/domain/stationCache';
+import type { StationCaches } from '@/domain/stationCache';
 import type { Clock } from '@/services/clock';
 import type { NetworkMonitor } from '@/services/networkMonitor';
-import {
-  openPredictionCache,
-  type StationCaches,
-} from '@/services/predictionCache/predictionCache';
+import { openPredictionCache } from '@/services/predictionCache/predictionCache';
 import { createFavoritesRefresher } from '@/services/predictionCache/refreshFavorites';
 import type { PredictionSource } from '@/services/predictionSource';
 import type { KeyValueStorage } from '@/services/storage';
 
 import type { CatalogState } from './catalogStore';
 import type { FavoritesStore } from './favoritesStore';
-
-export interface StationRefresh {
-  stationId: string;
-  outcome: RefreshOutcome | 'pending' | 'cancelled';
-}
 
 export interface CacheState {
   stationCaches: StationCaches;
@@ -30,6 +23,7 @@ export interface CacheState {
   loadRecords: (stationId: string) => Promise<void>;
   /** Refreshes every favorite now. A call during a run joins that run. */
   refreshAll: () => Promise<StationRefresh[]>;
+  clearManualRefreshes: () => void;
 }
 
 export type CacheStore = StoreApi<CacheState>;
@@ -57,12 +51,13 @@ export async function loadCacheStore(context: CacheContext): Promise<CacheStore>
   });
   let activeRun: Promise<StationRefresh[]> | null = null;
 
-  const store = createStore<CacheState>(() => ({
+  const store = createStore<CacheState>((set) => ({
     stationCaches: cache.store.getState(),
     manualRefreshes: [],
     startRefreshing: refresher.start,
     loadRecords: cache.loadRecords,
     refreshAll: () => (activeRun ??= runManualRefresh().finally(() => (activeRun = null))),
+    clearManualRefreshes: () => set({ manualRefreshes: [] }),
   }));
   cache.store.subscribe((stationCaches) => store.setState({ stationCaches }));
 

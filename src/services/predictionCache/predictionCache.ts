@@ -7,8 +7,10 @@ import {
   EMPTY_STATION_CACHE,
   findRecord,
   refreshFailureSchema,
+  selectStationCache,
   type RefreshFailure,
   type StationCache,
+  type StationCaches,
   type StoredRecord,
 } from '@/domain/stationCache';
 
@@ -26,11 +28,8 @@ export const MAX_RECORD_SIZE_BYTES = 40_000;
 
 const failuresSchema = z.array(z.tuple([z.string(), refreshFailureSchema]));
 
-export type StationCaches = ReadonlyMap<string, StationCache>;
-
 /** The stored predictions, mirrored in memory. A record enters `store` only once it is stored. */
 export interface PredictionCache {
-  /** Keyed by station id. */
   store: StoreApi<StationCaches>;
   getStationCache(stationId: string): StationCache;
   /** Reads the station's records that are not in memory yet. Never rejects. */
@@ -41,10 +40,6 @@ export interface PredictionCache {
   removeRecord(recordId: RecordId): Promise<void>;
   setFailure(stationId: string, failure: RefreshFailure | null): void;
   setRefreshing(stationId: string, isRefreshing: boolean): void;
-}
-
-export function selectStationCache(caches: StationCaches, stationId: string): StationCache {
-  return caches.get(stationId) ?? EMPTY_STATION_CACHE;
 }
 
 async function readInitialCaches(storage: KeyValueStorage): Promise<StationCaches> {

@@ -19,7 +19,7 @@ export interface FavoritesRefresher {
   /** Keeps the cache up to date until the returned function is called. */
   start(): () => void;
   /** Refreshes one favorite, whatever its age and backoff. */
-  refreshStation(stationId: string): Promise<RefreshOutcome | 'cancelled'>;
+  refreshStation(stationId: string): Promise<RefreshOutcome>;
 }
 
 /** The only writer of the prediction cache and the only scheduler of its retries. */
@@ -40,7 +40,7 @@ export function createFavoritesRefresher(context: FavoritesRefresherContext): Fa
     return favorite && station && { station, variant: getFavoriteVariant(favorite, station) };
   }
 
-  async function refreshStation(stationId: string): Promise<RefreshOutcome | 'cancelled'> {
+  async function refreshStation(stationId: string): Promise<RefreshOutcome> {
     await cache.loadRecords(stationId);
     const target = findTarget(stationId);
     if (!target) return findStation(stationId) ? 'cancelled' : 'unknownStation';
