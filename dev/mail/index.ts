@@ -1,14 +1,13 @@
 import { once } from 'node:events';
-import { promisify } from 'node:util';
 
 import cors from 'cors';
 import express from 'express';
 
 import { createRelayApp } from '../../relay/app';
+import { MAIL_RELAY_PORT, METRO_PORT } from '../ports';
 import { startSmtpServer, type ReceivedMail } from './smtpServer';
 
-const RELAY_PORT = 8083;
-const PREVIEW_ORIGINS = ['http://localhost:8081', 'http://127.0.0.1:8081'];
+const PREVIEW_ORIGINS = [`http://localhost:${METRO_PORT}`, `http://127.0.0.1:${METRO_PORT}`];
 
 function printMail({ mail, recipients }: ReceivedMail): void {
   console.log(`\nTo: ${recipients.join(', ')}\nSubject: ${mail.subject}\n\n${mail.text}`);
@@ -18,7 +17,7 @@ function printMail({ mail, recipients }: ReceivedMail): void {
  * Starts the production relay on every interface, so that a phone on the LAN reaches it, with an
  * SMTP server that prints each mail. Only the browser preview needs CORS.
  */
-export async function startDevMailRelay(): Promise<{ close: () => Promise<void> }> {
+export async function startDevMailRelay(): Promise<void> {
   const smtpServer = await startSmtpServer(printMail);
   const relayApp = createRelayApp(
     {
@@ -31,12 +30,6 @@ export async function startDevMailRelay(): Promise<{ close: () => Promise<void> 
   );
   const httpServer = express()
     .use(cors({ origin: PREVIEW_ORIGINS }), relayApp)
-    .listen(RELAY_PORT);
+    .listen(MAIL_RELAY_PORT);
   await once(httpServer, 'listening');
-  return {
-    async close() {
-      await promisify(httpServer.close).call(httpServer);
-      await smtpServer.close();
-    },
-  };
 }
