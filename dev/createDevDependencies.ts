@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 
 import { createNetInfoMonitor } from '@/services/netInfoMonitor';
@@ -21,7 +22,7 @@ function getMetroHostname(): string {
 export function createDevDependencies() {
   const hostname = getMetroHostname();
   const noaaBaseUrl = `http://${hostname}:${FAKE_NOAA_PORT}`;
-  const devStore = createDevStore();
+  const devStore = createDevStore(AsyncStorage);
   const networkMonitor = createSimulatedNetworkMonitor(devStore, createNetInfoMonitor());
   return {
     devStore,

@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
 import type { LOCATION_STATES, POSITIONS } from './locations';
@@ -14,6 +13,8 @@ export interface DevState {
   clockOffsetMs: number;
 }
 
+export const DEV_STORAGE_KEY = 'fairtide-dev';
+
 export const DEFAULT_DEV_STATE: DevState = {
   scenario: 'normal',
   isOffline: false,
@@ -23,11 +24,12 @@ export const DEFAULT_DEV_STATE: DevState = {
 };
 
 /** Browser tests preset any subset of the state: `{ "state": { ... }, "version": 0 }`. */
-export function createDevStore() {
+export function createDevStore(storage: StateStorage) {
   return createStore<DevState>()(
     persist(() => DEFAULT_DEV_STATE, {
-      name: 'fairtide-dev',
-      storage: createJSONStorage(() => AsyncStorage),
+      name: DEV_STORAGE_KEY,
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
     }),
   );
 }

@@ -126,3 +126,9 @@ it('works without AbortSignal.throwIfAborted, as on React Native', async () => {
   const options = { priority: 'background', signal: new AbortController().signal };
   await expect(createRequestQueue()(async () => 'result', options)).resolves.toBe('result');
 });
+
+it('rejects with an Error when the signal has no reason, as on React Native', async () => {
+  jest.spyOn(AbortSignal.prototype, 'reason', 'get').mockReturnValue(undefined);
+  const result = createRecorder().enqueue('row', AbortSignal.abort());
+  await expect(result).rejects.toMatchObject({ name: 'AbortError' });
+});

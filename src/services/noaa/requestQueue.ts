@@ -20,11 +20,15 @@ const LIMITS_BY_RANK = [
   { concurrency: 4, intervalCap: 100 },
 ];
 
+function createAbortError(): Error {
+  return Object.assign(new Error('The request was aborted.'), { name: 'AbortError' });
+}
+
 /** p-queue needs `throwIfAborted`, which React Native's AbortSignal does not implement. */
 function createQueueSignal(signal: AbortSignal): AbortSignal {
   return Object.assign(AbortSignal.any([signal]), {
     throwIfAborted: () => {
-      if (signal.aborted) throw new Error('The request was aborted before it was sent.');
+      if (signal.aborted) throw createAbortError();
     },
   });
 }
@@ -40,6 +44,9 @@ export function createRequestQueue(): EnqueueTask {
     const options = { priority: rank, signal: signal && createQueueSignal(signal) };
     const runFromQueue = (index: number): ReturnType<typeof task> =>
       queues[index]?.add(() => runFromQueue(index + 1), options) ?? task();
-    return runFromQueue(rank);
+    // p-queue rejects with `signal.reason`, which is undefined on React Native.
+    return runFromQueue(rank).catch((error) => {
+      throw signal?.aborted ? createAbortError() : error;
+    });
   };
 }
