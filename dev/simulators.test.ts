@@ -22,15 +22,16 @@ describe('createOffsetClock', () => {
     expect(clock.getTimeMs()).toBe(Date.parse('2026-07-15T19:00Z'));
   });
 
-  it('notifies for system ticks and offset changes only', () => {
+  it('notifies for system ticks, offset changes and location changes only', () => {
     const store = createStoreWith({ clockOffsetMs: 0 });
     const systemClock = createFakeClock();
     const listener = jest.fn();
     createOffsetClock(store, systemClock).subscribe(listener);
     systemClock.advance(60_000);
     store.setState({ clockOffsetMs: 1000 });
+    store.setState({ locationState: 'denied' });
     store.setState({ isOffline: true });
-    expect(listener).toHaveBeenCalledTimes(2);
+    expect(listener).toHaveBeenCalledTimes(3);
   });
 });
 

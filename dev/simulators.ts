@@ -14,6 +14,9 @@ type Store = StoreApi<DevState>;
 
 const FIX_TIMEOUT_MS = 15_000;
 
+// On a phone, location settings change outside the app, and the clock reports the return to it.
+const CLOCK_NOTIFYING_FIELDS = ['clockOffsetMs', 'position', 'locationState'] as const;
+
 function combineUnsubscribers(...unsubscribers: (() => void)[]): () => void {
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
@@ -26,7 +29,8 @@ export function createOffsetClock(store: Store, systemClock: Clock): Clock {
       combineUnsubscribers(
         systemClock.subscribe(listener),
         store.subscribe((state, previousState) => {
-          if (state.clockOffsetMs !== previousState.clockOffsetMs) listener();
+          if (CLOCK_NOTIFYING_FIELDS.some((field) => state[field] !== previousState[field]))
+            listener();
         }),
       ),
   };
