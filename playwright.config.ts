@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { METRO_PORT } from './dev/ports';
+
+const baseURL = `http://localhost:${METRO_PORT}`;
+
+export default defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  fullyParallel: true,
+  reporter: 'list',
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'screenshots', testDir: 'test/screenshots' },
+  ],
+  use: {
+    baseURL,
+    // The dev strip takes 24 px below the app, which leaves it 390×844.
+    viewport: { width: 390, height: 868 },
+    timezoneId: 'America/New_York',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      // Subpixel text antialiasing would add colored fringes that a phone does not draw.
+      args: ['--disable-lcd-text'],
+    },
+  },
+  webServer: {
+    command: 'npm run dev',
+    url: baseURL,
+    reuseExistingServer: true,
+    timeout: 180_000,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
+  },
+});
