@@ -1,0 +1,53 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/contexts/ThemeProvider';
+import type { Sky } from '@/domain/sky';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { withOpacity } from '@/theme/palettes';
+
+import { CoastScene } from './CoastScene';
+
+const FADE_HEIGHT = 56;
+/** Ends the water under the opaque part of the fade at any pixel rounding. */
+const SEAM_MARGIN = 2;
+const TOP_BAR_CLEARANCE = 84;
+
+interface SceneHeaderProps {
+  sky: Sky;
+  /** From 0 at the lowest tide to 1 at the highest. */
+  waterLevel?: number;
+  /** Laid out below the status bar. The last 56 pt lie on the fade into the page. */
+  children: ReactNode;
+}
+
+/** The illustrated coast, as high as its children, from the top edge of the screen. */
+export function SceneHeader({ sky, waterLevel = 0.6, children }: SceneHeaderProps) {
+  const { background } = useTheme().colors;
+  const insets = useSafeAreaInsets();
+  const [size, onLayout] = useLayoutSize({ width: useWindowDimensions().width, height: 0 });
+
+  return (
+    <View onLayout={onLayout} style={{ paddingTop: insets.top }}>
+      <View aria-hidden className="absolute inset-0 overflow-hidden">
+        {size.height > 0 && (
+          <CoastScene
+            width={size.width}
+            height={size.height - SEAM_MARGIN}
+            sky={sky}
+            waterLevel={waterLevel}
+            minLuminaryY={insets.top + TOP_BAR_CLEARANCE}
+          />
+        )}
+        <LinearGradient
+          colors={[withOpacity(background, 0), withOpacity(background, 0.75), background]}
+          locations={[0, 0.55, 0.96]}
+          style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: FADE_HEIGHT }}
+        />
+      </View>
+      {children}
+    </View>
+  );
+}

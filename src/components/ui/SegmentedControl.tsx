@@ -1,0 +1,52 @@
+import { clsx } from 'clsx';
+import { selectionAsync } from 'expo-haptics';
+import { Pressable, View } from 'react-native';
+
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row px-[3px]">
+      <View className="absolute inset-x-0 inset-y-[3px] rounded-[13px] bg-surface-raised" />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => {
+              void selectionAsync();
+              onChange(option.value);
+            }}
+            className="py-1.5 active:opacity-60"
+          >
+            <View
+              className={clsx(
+                'min-h-8 min-w-[54px] items-center justify-center rounded-[10px] px-3',
+                isSelected ? 'bg-text' : 'bg-transparent',
+              )}
+            >
+              <Text weight="medium" color={isSelected ? 'background' : 'textSecondary'}>
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
