@@ -1,0 +1,80 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SceneStatusBar } from '@/components/scene/SceneStatusBar';
+import { BackButton } from '@/components/ui/BackButton';
+import { Text } from '@/components/ui/Text';
+import type { Station } from '@/domain/station';
+import { getCalendarDate } from '@/domain/time';
+import { formatDate } from '@/domain/timeFormat';
+import { useToday } from '@/hooks/useCurrentTime';
+import { useStationFormatter } from '@/hooks/useStationFormatter';
+
+function UpdatedStamp({ station, fetchedAtMs }: { station: Station; fetchedAtMs: number }) {
+  const formatter = useStationFormatter(station);
+  const fetchDate = getCalendarDate(fetchedAtMs, formatter.timeZone);
+  const isToday = useToday(formatter.timeZone) === fetchDate;
+  return (
+    <Text variant="caption" color="onScene" maxFontSizeMultiplier={1.2} className="text-right">
+      Updated {isToday ? formatter.formatZonedTime(fetchedAtMs) : formatDate(fetchDate, 'monthDay')}
+    </Text>
+  );
+}
+
+interface StationTopBarProps {
+  station: Station;
+  fetchedAtMs: number | null;
+  /** The page has scrolled under the bar, which then becomes opaque and names the station. */
+  isScrolled: boolean;
+  /** Null while today is shown. */
+  onShowToday: (() => void) | null;
+  /** Buttons at the right. */
+  children: ReactNode;
+}
+
+export function StationTopBar({
+  station,
+  fetchedAtMs,
+  isScrolled,
+  onShowToday,
+  children,
+}: StationTopBarProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className={clsx(
+        'absolute inset-x-0 top-0 z-10 border-b',
+        isScrolled ? 'border-border bg-background' : 'border-transparent bg-transparent',
+      )}
+      style={{ paddingTop: insets.top }}
+    >
+      {!isScrolled && <SceneStatusBar />}
+      <View className="h-[60px] flex-row items-center gap-2 px-4">
+        <BackButton variant="overlay" />
+        {onShowToday && (
+          <Pressable
+            role="button"
+            onPress={onShowToday}
+            className="h-11 justify-center rounded-full border border-on-scene/30 bg-scrim/60 px-3 active:opacity-60"
+          >
+            <Text variant="caption" weight="semibold" color="onScene" maxFontSizeMultiplier={1.2}>
+              Today
+            </Text>
+          </Pressable>
+        )}
+        <View className="flex-1 px-0.5">
+          {isScrolled ? (
+            <Text variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+              {station.name}
+            </Text>
+          ) : (
+            fetchedAtMs !== null && <UpdatedStamp station={station} fetchedAtMs={fetchedAtMs} />
+          )}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,125 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useDependencies } from '@/contexts/DependencyProvider';
+import { hasPublishedCurve, isWeakAndVariable, type StationVariant } from '@/domain/station';
+import { containsDate, getCoveringRange, type DateRange } from '@/domain/time';
+import { createTimeline, type Timeline } from '@/domain/timeline';
+import {
+  PredictionError,
+  type PredictionErrorKind,
+  type PredictionRequest,
+  type RequestPriority,
+} from '@/services/predictionSource';
+
+import { useCachedPredictions } from './useCachedPredictions';
+import { useDeviceTimeZone } from './useCurrentTime';
+
+interface PredictionQuery extends StationVariant {
+  /** The dates to request, in the display time zone. */
+  dateRange: DateRange;
+  /** No request is sent when the offline cache holds these dates. Defaults to `dateRange`. */
+  requiredDateRange?: DateRange;
+  includesCurve: boolean;
+  priority: RequestPriority;
+}
+
+export interface LoadedPredictions {
+  status: 'loaded';
+  timeline: Timeline;
+  /** The dates that `timeline` covers completely. */
+  dateRange: DateRange;
+  fetchedAtMs: number;
+  /** The events have arrived and the curve's request is still in flight. */
+  isCurvePending: boolean;
+}
+
+export type PredictionState =
+  { status: 'loading' } | { status: 'failed'; errorKind: PredictionErrorKind } | LoadedPredictions;
+
+export interface PredictionResult {
+  state: PredictionState;
+  /** Sends the failed requests again. */
+  retry: () => void;
+}
+
+/** Reads the offline cache, or else sends one request for events and at most one for the curve. */
+export function usePredictions({
+  station,
+  variant,
+  dateRange,
+  requiredDateRange = dateRange,
+  includesCurve,
+  priority,
+}: PredictionQuery): PredictionResult {
+  const { predictionSource, networkMonitor, clock } = useDependencies();
+  const deviceTimeZone = useDeviceTimeZone();
+  const cache = useCachedPredictions({ station, variant });
+  const cached =
+    cache.cached &&
+    containsDate(cache.cached.dateRange, requiredDateRange.fromDate) &&
+    containsDate(cache.cached.dateRange, requiredDateRange.toDate)
+      ? cache.cached
+      : null;
+
+  const hasNoPredictions = isWeakAndVariable({ station, variant });
+  const needsEvents = !hasNoPredictions && !cache.isLoading && !cached;
+  const needsCurve = needsEvents && includesCurve && hasPublishedCurve({ station, variant });
+  const range = getCoveringRange(dateRange, [station.timeZone, deviceTimeZone]);
+
+  function createRequest(signal: AbortSignal): PredictionRequest {
+    if (!networkMonitor.isOnline()) {
+      throw new PredictionError('offline', `No connection for station ${station.id}.`);
+    }
+    return { station, variant, range, priority, signal };
+  }
+
+  const eventsQuery = useQuery({
+    queryKey: ['events', station.id, variant, range],
+    queryFn: async ({ signal }) => ({
+      events: await predictionSource.fetchEvents(createRequest(signal)),
+      fetchedAtMs: clock.getTimeMs(),
+    }),
+    enabled: needsEvents,
+  });
+  const curveQuery = useQuery({
+    queryKey: ['curve', station.id, variant, range],
+    queryFn: async ({ signal }) => predictionSource.fetchCurve(createRequest(signal)),
+    enabled: needsCurve,
+  });
+
+  const events = cached ? cached.predictions.events : eventsQuery.data?.events;
+  const curve = cached ? cached.predictions.curve : (curveQuery.data ?? null);
+  const timeline = useMemo(() => events && createTimeline({ events, curve }), [events, curve]);
+
+  function getState(): PredictionState {
+    if (hasNoPredictions) return { status: 'failed', errorKind: 'weakAndVariable' };
+    if (timeline && cached) {
+      return {
+        status: 'loaded',
+        timeline,
+        dateRange: cached.dateRange,
+        fetchedAtMs: Date.parse(cached.fetchedAt),
+        isCurvePending: false,
+      };
+    }
+    if (timeline && eventsQuery.data) {
+      const { fetchedAtMs } = eventsQuery.data;
+      const isCurvePending = needsCurve && curveQuery.isPending;
+      return { status: 'loaded', timeline, dateRange, fetchedAtMs, isCurvePending };
+    }
+    const { error } = eventsQuery;
+    if (!error || cache.isLoading) return { status: 'loading' };
+    return {
+      status: 'failed',
+      errorKind: error instanceof PredictionError ? error.kind : 'service',
+    };
+  }
+
+  function retry(): void {
+    if (needsEvents && eventsQuery.isError) void eventsQuery.refetch();
+    if (needsCurve && curveQuery.isError) void curveQuery.refetch();
+  }
+
+  return { state: getState(), retry };
+}

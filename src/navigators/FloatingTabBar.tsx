@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+
+import { FadeInView } from '@/components/ui/FadeInView';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text, type TextColor } from '@/components/ui/Text';
+import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/hooks/useBottomClearance';
+
+interface TabAppearance {
+  icon: IconName;
+  color: TextColor;
+  activeClassName: string;
+}
+
+const TAB_APPEARANCES: Record<string, TabAppearance> = {
+  Home: { icon: 'waves', color: 'tide', activeClassName: 'border-tide/50 bg-tide/10' },
+  Map: { icon: 'map-outline', color: 'flood', activeClassName: 'border-flood/50 bg-flood/10' },
+  Stations: {
+    icon: 'format-list-bulleted',
+    color: 'ebb',
+    activeClassName: 'border-ebb/50 bg-ebb/10',
+  },
+  Settings: { icon: 'cog-outline', color: 'slack', activeClassName: 'border-slack/50 bg-slack/10' },
+};
+
+export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
+  const bottom = useTabBarOffset();
+  return (
+    <View
+      role="tablist"
+      className="absolute inset-x-4 flex-row items-center rounded-full border border-border bg-surface px-2 shadow-lg shadow-scrim/25"
+      style={{ bottom, height: TAB_BAR_HEIGHT }}
+    >
+      {state.routes.map((route, index) => {
+        const appearance = TAB_APPEARANCES[route.name];
+        if (!appearance) return null;
+        const isActive = index === state.index;
+
+        function handlePress(): void {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!isActive) navigation.navigate(route.name);
+        }
+
+        return (
+          <Pressable
+            key={route.key}
+            role="tab"
+            aria-label={route.name}
+            aria-selected={isActive}
+            onPress={handlePress}
+            className={clsx(
+              'h-[46px] grow flex-row items-center justify-center gap-1.5 rounded-full border px-2 active:opacity-60',
+              isActive ? appearance.activeClassName : 'border-transparent bg-transparent',
+            )}
+          >
+            <Icon
+              name={appearance.icon}
+              size={isActive ? 20 : 24}
+              color={isActive ? appearance.color : 'textSecondary'}
+            />
+            {isActive && (
+              <FadeInView fromOffsetY={0}>
+                <Text weight="medium" color={appearance.color} maxFontSizeMultiplier={1.3}>
+                  {route.name}
+                </Text>
+              </FadeInView>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

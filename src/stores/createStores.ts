@@ -1,0 +1,36 @@
+import type { AppDependencies } from '@/dependencies';
+
+import { loadCacheStore } from './cacheStore';
+import { loadCatalogStore } from './catalogStore';
+import { loadFavoritesStore } from './favoritesStore';
+import { loadFeedbackDraftStore } from './feedbackDraftStore';
+import { loadFeedbackStore } from './feedbackStore';
+import { loadPlannerStore } from './plannerStore';
+import { loadSettingsStore } from './settingsStore';
+import { createSnackbarStore } from './snackbarStore';
+
+export type Stores = Awaited<ReturnType<typeof createStores>>;
+
+/** Reads the user's stored state and sends no request. Rejects when the storage cannot be read. */
+export async function createStores(dependencies: AppDependencies) {
+  const snackbar = createSnackbarStore();
+  const context = {
+    ...dependencies,
+    onWriteError: () =>
+      snackbar
+        .getState()
+        .showSnackbar({ text: 'Couldn’t save that change. Check your phone’s free space.' }),
+  };
+
+  const [settings, catalog, favorites, planner, feedback, feedbackDraft] = await Promise.all([
+    loadSettingsStore(context),
+    loadCatalogStore(context),
+    loadFavoritesStore(context),
+    loadPlannerStore(context),
+    loadFeedbackStore(context),
+    loadFeedbackDraftStore(context),
+  ]);
+  const cache = await loadCacheStore({ ...context, favorites, catalog });
+
+  return { snackbar, settings, catalog, favorites, cache, planner, feedback, feedbackDraft };
+}
