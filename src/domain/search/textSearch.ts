@@ -2,7 +2,10 @@ import { expandAbbreviations, foldText } from './normalizeText';
 import { findRowIndexes, type TextTable } from './textTable';
 import { listCorrectedQueries } from './typoCorrection';
 
-export interface Match {
+/** The search fields accept this many characters, which is more than any name has. */
+export const MAX_QUERY_LENGTH = 100;
+
+interface Match {
   rowIndex: number;
   /** 0 when the query is the whole title. One unit is one unmatched character of the title. */
   penalty: number;
@@ -79,7 +82,7 @@ function listQueries(query: string): string[][] {
   return isAmbiguous ? [terms, [...terms.slice(0, -1), unfinishedWord]] : [terms];
 }
 
-export interface SearchResult {
+interface SearchResult {
   /** Lowest penalty first, then in row order. */
   matches: Match[];
   /** True when nothing matches as typed and `matches` are one typo away. */
