@@ -13,6 +13,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'recordings', testDir: 'test/recordings' },
     { name: 'screenshots', testDir: 'test/screenshots' },
   ],
   use: {

@@ -81,3 +81,8 @@ export async function press(name, role = 'button') {
   const control = screen.getByRole(role, { name });
   await settle(() => fireEvent.press(control));
 }
+
+/** The accessible text of each row of the station screen's table. */
+export function listTableRows() {
+  return screen.queryAllByRole('listitem').map((row) => row.props['aria-label']);
+}

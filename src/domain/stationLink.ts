@@ -30,6 +30,11 @@ export function toVariantParams(
   return station.type === 'tide' ? { datum: variant } : { bin: variant };
 }
 
+/** A parameter that a link repeats arrives as an array, which becomes an invalid value. */
+function readParam(value: string | string[] | undefined): string | null {
+  return value ? String(value).trim().toUpperCase() : null;
+}
+
 export function parseStationLink(
   params: StationLinkParams,
   findStation: (id: string) => Station | undefined,
@@ -40,14 +45,14 @@ export function parseStationLink(
     return { status: 'invalid', title: 'Station not found', description };
   }
 
-  const date = params.date?.trim() ?? null;
+  const date = readParam(params.date);
   if (date !== null && !(isCalendarDate(date) && containsDate(SELECTABLE_DATE_RANGE, date))) {
     const description = `“${date}” is not a date from 1900 to 2099 written like 2027-07-15.`;
     return { status: 'invalid', title: 'This link has a wrong date', description };
   }
 
   const variantNoun = station.type === 'tide' ? 'datum' : 'bin';
-  const variant = params[variantNoun]?.trim().toUpperCase() ?? null;
+  const variant = readParam(params[variantNoun]);
   const variants = listVariants(station);
   if (variant !== null && !variants.includes(variant)) {
     const description = `${station.name} has no ${variantNoun} “${variant}”. It has ${variants.join(', ')}.`;

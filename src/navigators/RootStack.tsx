@@ -31,13 +31,19 @@ function useNavigationTheme(): Theme {
   }, [isDark, colors]);
 }
 
-export function RootStack() {
+interface RootStackProps {
+  /** Set after a crash, which the link that launched the app could cause again. */
+  skipsLaunchLink: boolean;
+}
+
+export function RootStack({ skipsLaunchLink }: RootStackProps) {
   const theme = useNavigationTheme();
   const isDisclaimerAccepted = useSetting('disclaimerAcceptedAt') !== null;
 
   return (
     <NavigationContainer
       linking={LINKING}
+      initialState={skipsLaunchLink ? { routes: [{ name: 'Main' }] } : undefined}
       theme={theme}
       documentTitle={{ formatter: () => 'Fairtide' }}
     >

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { createCursorStore } from '@/components/chart/cursorStore';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
+import { ShareDayButton } from '@/components/share/ShareDayButton';
 import { DateSelector } from '@/components/station/DateSelector';
 import { DisclaimerFooter } from '@/components/station/DisclaimerFooter';
 import { StationLinkGuard } from '@/components/station/StationLinkGuard';
@@ -21,6 +22,7 @@ import type { StationLink } from '@/domain/stationLink';
 import { createDateRange, type CalendarDate, type TimeRange } from '@/domain/time';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { usePredictions } from '@/hooks/usePredictions';
+import { useRecordRecent } from '@/hooks/useRecordRecent';
 import { useStationSelection } from '@/hooks/useStationSelection';
 import type { RootScreenProps } from '@/navigators/routes';
 
@@ -41,6 +43,7 @@ function StationDetail({ link, highlight }: { link: StationLink; highlight: Time
   const [isScrolled, setIsScrolled] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const bottomClearance = useBottomClearance();
+  useRecordRecent(station.id);
 
   const loaded = state.status === 'loaded' ? state : null;
   const timeline = loaded?.timeline ?? null;
@@ -59,6 +62,7 @@ function StationDetail({ link, highlight }: { link: StationLink; highlight: Time
         isScrolled={isScrolled}
         onShowToday={date === today ? null : () => showDate(today)}
       >
+        <ShareDayButton {...day} timeline={timeline} />
         <FavoriteButton station={station} variant={variant} />
       </StationTopBar>
       <ScrollView

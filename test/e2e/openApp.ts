@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+export const DEV_STRIP_HEIGHT = 24;
+
 /** 9:41 AM PDT on a Friday. */
 export const DEFAULT_TIME = '2026-07-17T16:41:00Z';
 
@@ -32,5 +34,5 @@ export async function openApp(
   // An unanswered socket keeps Fast Refresh from reloading the page during a test.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
   await page.goto(path);
-  await page.getByRole('button').or(page.getByRole('tab')).nth(1).waitFor();
+  await page.getByRole('heading').or(page.getByRole('tab')).first().waitFor();
 }
