@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { CrashBoundary } from '@/components/feedback/CrashBoundary';
 import { Snackbar } from '@/components/ui/Snackbar';
 import { DependencyProvider } from '@/contexts/DependencyProvider';
 import { QueryProvider } from '@/contexts/QueryProvider';
@@ -33,7 +34,9 @@ function LoadedApp({ dependencies, stores }: AppProps & { stores: Stores }) {
     <DependencyProvider dependencies={dependencies} stores={stores}>
       <QueryProvider>
         <ThemeProvider preference={themePreference}>
-          <RootStack />
+          <CrashBoundary>
+            {(hasCrashed) => <RootStack skipsLaunchLink={hasCrashed} />}
+          </CrashBoundary>
           <Snackbar />
         </ThemeProvider>
       </QueryProvider>

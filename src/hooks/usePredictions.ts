@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -54,6 +55,7 @@ export function usePredictions({
 }: PredictionQuery): PredictionResult {
   const { predictionSource, networkMonitor, clock } = useDependencies();
   const deviceTimeZone = useDeviceTimeZone();
+  const isFocused = useIsFocused();
   const cache = useCachedPredictions({ station, variant });
   const cached =
     cache.cached &&
@@ -66,6 +68,9 @@ export function usePredictions({
   const needsEvents = !hasNoPredictions && !cache.isLoading && !cached;
   const needsCurve = needsEvents && includesCurve && hasPublishedCurve({ station, variant });
   const range = getCoveringRange(dateRange, [station.timeZone, deviceTimeZone]);
+
+  // A row on a hidden screen sends no request, and cancels one that is still queued.
+  const subscribed = priority !== 'row' || isFocused;
 
   function createRequest(signal: AbortSignal): PredictionRequest {
     if (!networkMonitor.isOnline()) {
@@ -81,11 +86,13 @@ export function usePredictions({
       fetchedAtMs: clock.getTimeMs(),
     }),
     enabled: needsEvents,
+    subscribed,
   });
   const curveQuery = useQuery({
     queryKey: ['curve', station.id, variant, range],
     queryFn: async ({ signal }) => predictionSource.fetchCurve(createRequest(signal)),
     enabled: needsCurve,
+    subscribed,
   });
 
   const events = cached ? cached.predictions.events : eventsQuery.data?.events;

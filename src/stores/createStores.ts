@@ -5,7 +5,10 @@ import { loadCatalogStore } from './catalogStore';
 import { loadFavoritesStore } from './favoritesStore';
 import { loadFeedbackDraftStore } from './feedbackDraftStore';
 import { loadFeedbackStore } from './feedbackStore';
+import { createLocationStore } from './locationStore';
 import { loadPlannerStore } from './plannerStore';
+import { loadRecentsStore } from './recentsStore';
+import { loadSearchOriginStore } from './searchOriginStore';
 import { loadSettingsStore } from './settingsStore';
 import { createSnackbarStore } from './snackbarStore';
 
@@ -22,15 +25,29 @@ export async function createStores(dependencies: AppDependencies) {
         .showSnackbar({ text: 'Couldn’t save that change. Check your phone’s free space.' }),
   };
 
-  const [settings, catalog, favorites, planner, feedback, feedbackDraft] = await Promise.all([
-    loadSettingsStore(context),
-    loadCatalogStore(context),
-    loadFavoritesStore(context),
-    loadPlannerStore(context),
-    loadFeedbackStore(context),
-    loadFeedbackDraftStore(context),
-  ]);
-  const cache = await loadCacheStore({ ...context, favorites, catalog });
+  const [settings, catalog, favorites, recents, searchOrigin, planner, feedback, feedbackDraft] =
+    await Promise.all([
+      loadSettingsStore(context),
+      loadCatalogStore(context),
+      loadFavoritesStore(context),
+      loadRecentsStore(context),
+      loadSearchOriginStore(context),
+      loadPlannerStore(context),
+      loadFeedbackStore(context),
+      loadFeedbackDraftStore(context),
+    ]);
 
-  return { snackbar, settings, catalog, favorites, cache, planner, feedback, feedbackDraft };
+  return {
+    snackbar,
+    settings,
+    catalog,
+    favorites,
+    recents,
+    searchOrigin,
+    planner,
+    feedback,
+    feedbackDraft,
+    cache: await loadCacheStore({ ...context, favorites, catalog }),
+    location: createLocationStore(context),
+  };
 }

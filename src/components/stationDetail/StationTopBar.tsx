@@ -56,6 +56,7 @@ export function StationTopBar({
         {onShowToday && (
           <Pressable
             role="button"
+            aria-label="Go to today"
             onPress={onShowToday}
             className="h-11 justify-center rounded-full border border-on-scene/30 bg-scrim/60 px-3 active:opacity-60"
           >

@@ -10,13 +10,14 @@ interface LinkRowProps {
   /** An Icon or a StationTypeBadge. */
   leading: ReactNode;
   onPress: () => void;
+  accessibilityLabel?: string;
 }
 
-export function LinkRow({ title, subtitle, leading, onPress }: LinkRowProps) {
+export function LinkRow({ title, subtitle, leading, onPress, accessibilityLabel }: LinkRowProps) {
   return (
     <Pressable
       role="button"
-      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      aria-label={accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title)}
       onPress={onPress}
       className="min-h-[62px] flex-row items-center gap-3 px-3.5 py-2.5 active:opacity-60"
     >

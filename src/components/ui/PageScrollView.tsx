@@ -1,10 +1,15 @@
 import { clsx } from 'clsx';
+import type { Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 
+interface PageScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
 /** Page content with margins, 12 pt gaps and bottom clearance. `className` styles the content. */
-export function PageScrollView({ children, className, ...props }: ScrollViewProps) {
+export function PageScrollView({ children, className, ...props }: PageScrollViewProps) {
   const bottomClearance = useBottomClearance();
   return (
     <ScrollView
