@@ -20,6 +20,14 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/** Sends the failed requests of the mounted screens again. */
+export function retryFailedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => query.state.status === 'error',
+  });
+}
+
 export function QueryProvider({ children }: { children: ReactNode }) {
   const { networkMonitor } = useDependencies();
   const [queryClient] = useState(createQueryClient);
@@ -27,11 +35,7 @@ export function QueryProvider({ children }: { children: ReactNode }) {
   useEffect(
     () =>
       networkMonitor.subscribe(() => {
-        if (!networkMonitor.isOnline()) return;
-        void queryClient.refetchQueries({
-          type: 'active',
-          predicate: (query) => query.state.status === 'error',
-        });
+        if (networkMonitor.isOnline()) void retryFailedQueries(queryClient);
       }),
     [networkMonitor, queryClient],
   );
