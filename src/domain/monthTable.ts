@@ -6,7 +6,13 @@ import type { StationFormatter } from './stationFormatter';
 import { getDayRange, listDates, toTimeRange, type CalendarDate, type DateRange } from './time';
 import { listEvents, type Timeline, type TimelineEvent } from './timeline';
 
-export type HighlightRule = 'minusTides' | 'lowestTides' | 'strongestCurrents';
+export const HIGHLIGHT_LABELS = {
+  minusTides: 'Minus tide',
+  lowestTides: 'Among the lowest',
+  strongestCurrents: 'Among the strongest',
+};
+
+type HighlightRule = keyof typeof HIGHLIGHT_LABELS;
 
 export interface MonthEvent extends TimelineEvent {
   isHighlighted: boolean;

@@ -6,7 +6,8 @@ import type { Sample } from '../timeline';
 import type { Comparison, PlannerQuery } from './query';
 import { formatThreshold } from './threshold';
 
-export const ESTIMATE_NOTICE = 'Times are estimates, interpolated between NOAA’s table values.';
+export const ESTIMATE_NOTICE =
+  'These times are estimates from NOAA’s table and can be off by half an hour or more.';
 
 const CONDITION_LABELS: Record<Comparison, string> = {
   heightBelow: 'Tide below',

@@ -5,10 +5,10 @@ import { getCalendarDate, getDayRange, listDates, type TimeRange } from '../time
 
 import type { PlannerQuery } from './query';
 
-export type TimeLimits = Pick<PlannerQuery, 'daylightOnly' | 'weekendsOnly'>;
+type TimeLimits = Pick<PlannerQuery, 'daylightOnly' | 'weekendsOnly'>;
 
 /** Null when the ranges share no time. */
-export function intersectRanges(first: TimeRange, second: TimeRange): TimeRange | null {
+function intersectRanges(first: TimeRange, second: TimeRange): TimeRange | null {
   const startMs = Math.max(first.startMs, second.startMs);
   const endMs = Math.min(first.endMs, second.endMs);
   return startMs < endMs ? { startMs, endMs } : null;

@@ -17,7 +17,7 @@ const SCALES: Record<ValueUnit, ThresholdScale> = {
 /** Captures the sign, the integer digits, the fraction digits and the unit. */
 const DECIMAL_PATTERN = /^([-+−–]?)\s*(\d*)(?:[.,](\d*))?\s*(ft|m|kn|m\/s)?$/;
 
-export type ThresholdParseResult =
+type ThresholdParseResult =
   { isValid: true; threshold: number } | { isValid: false; message: string };
 
 function roundToHundredths(value: number): number {

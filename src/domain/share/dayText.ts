@@ -8,6 +8,11 @@ import { formatTrueDirection } from '../units';
 
 import { formatStationReference, formatValueReference, listFooterLines } from './stationReference';
 
+export const NO_EVENT_TEXTS = {
+  tide: 'No high or low on this day.',
+  current: 'No slack or peak current on this day.',
+};
+
 function formatEventLine(event: TimelineEvent, formatter: StationFormatter): string {
   const { kind, timeMs, value, directionDeg } = event;
   const valueText = kind === 'slack' ? '' : ` ${formatter.formatValue(value)}`;
@@ -24,16 +29,12 @@ export function formatDayText(
 ): string {
   const events = listEvents(timeline, getDayRange(date, formatter.timeZone));
   const eventLines = events.map((event) => formatEventLine(event, formatter));
-  const emptyLine =
-    stationVariant.station.type === 'tide'
-      ? 'No high or low on this day.'
-      : 'No slack or peak current on this day.';
   return [
     formatStationReference(stationVariant),
     formatDate(date, 'full'),
     formatValueReference(stationVariant, formatter),
     '',
-    ...(eventLines.length > 0 ? eventLines : [emptyLine]),
+    ...(eventLines.length > 0 ? eventLines : [NO_EVENT_TEXTS[stationVariant.station.type]]),
     '',
     ...listFooterLines(stationVariant, date),
   ].join('\n');

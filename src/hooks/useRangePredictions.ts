@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+
+import type { StationVariant } from '@/domain/station';
+import type { DateRange } from '@/domain/time';
+import { createTimeline, type Timeline } from '@/domain/timeline';
+import type { PredictionErrorKind } from '@/services/predictionSource';
+
+import { useCachedPredictions } from './useCachedPredictions';
+import { usePredictions } from './usePredictions';
+
+interface RangeQuery extends StationVariant {
+  dateRange: DateRange;
+  includesCurve: boolean;
+}
+
+export interface RangePredictions {
+  status: 'loaded';
+  timeline: Timeline;
+  /** The requested dates, or the part of them that is cached. */
+  dateRange: DateRange;
+  /** Why only the cached dates are available. Null when every requested date is. */
+  errorKind: PredictionErrorKind | null;
+}
+
+export type RangeState =
+  { status: 'loading' } | { status: 'failed'; errorKind: PredictionErrorKind } | RangePredictions;
+
+function intersectDateRanges(first: DateRange, second: DateRange): DateRange | null {
+  const fromDate = first.fromDate > second.fromDate ? first.fromDate : second.fromDate;
+  const toDate = first.toDate < second.toDate ? first.toDate : second.toDate;
+  return fromDate <= toDate ? { fromDate, toDate } : null;
+}
+
+/** Loads more dates than a favorite caches, and falls back to the cached ones on a failure. */
+export function useRangePredictions(query: RangeQuery): { state: RangeState; retry: () => void } {
+  const { state, retry } = usePredictions({ ...query, priority: 'screen' });
+  const { cached } = useCachedPredictions(query);
+  const cachedTimeline = useMemo(() => cached && createTimeline(cached.predictions), [cached]);
+
+  function getState(): RangeState {
+    if (state.status === 'loading') return state;
+    if (state.status === 'loaded') {
+      // Estimates from the events would be replaced by other times when the curve arrives.
+      if (state.isCurvePending) return { status: 'loading' };
+      const { timeline } = state;
+      return { status: 'loaded', timeline, dateRange: query.dateRange, errorKind: null };
+    }
+    const dateRange = cached && intersectDateRanges(cached.dateRange, query.dateRange);
+    return cachedTimeline && dateRange
+      ? { status: 'loaded', timeline: cachedTimeline, dateRange, errorKind: state.errorKind }
+      : state;
+  }
+
+  return { state: getState(), retry };
+}

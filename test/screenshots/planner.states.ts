@@ -1,0 +1,57 @@
+import { restartPreview } from '../e2e/restartPreview';
+import { createFavoriteDocuments } from '../favoriteDocuments';
+
+const PLANNER_PATH = '/station/9449880/planner';
+const MONTH_PATH = '/station/9449880/month';
+const TIMEOUT = { dev: { scenario: 'timeout' } };
+const OUTAGE = { dev: { scenario: 'unavailable' } };
+const documents = createFavoriteDocuments(['PUG1701', 33], ['9449880'], ['9448558']);
+
+const waitForText = (text) => (page) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
+const waitForRole = (role, name) => (page) => page.getByRole(role, { name }).first().waitFor();
+const waitForSkeleton = waitForRole('progressbar', 'Loading predictions');
+
+function createState(name, path, prepare, options = {}) {
+  return { name, path, prepare, options };
+}
+
+function createTypedState(name, typedText, expectedText) {
+  return createState(name, PLANNER_PATH, async (page) => {
+    await waitForText('results')(page);
+    await page.getByRole('textbox').fill(typedText);
+    await waitForText(expectedText)(page);
+  });
+}
+
+function createOfflineState(name, path, prepare) {
+  async function prepareOffline(page) {
+    await page.getByText('cached until').nth(2).waitFor();
+    await restartPreview(page, path, { isOffline: true });
+    await prepare(page);
+  }
+  return createState(name, '/favorites', prepareOffline, { documents });
+}
+
+export const STATES = [
+  createState('planner-tide', PLANNER_PATH, waitForText('results')),
+  createState('planner-current', '/station/PUG1701/planner', waitForText('results')),
+  createState('planner-estimates', '/station/8533941/planner', waitForText('are estimates')),
+  createState('planner-loading', PLANNER_PATH, waitForSkeleton, TIMEOUT),
+  createState('planner-error', PLANNER_PATH, waitForText('Service error'), OUTAGE),
+  createTypedState('planner-no-match', '-9', 'No matching times'),
+  createTypedState('planner-invalid-value', '500', 'Enter a value from'),
+  createOfflineState('planner-offline', PLANNER_PATH, waitForText('Saved days only')),
+  createState('month-tide', MONTH_PATH, waitForText('Today, Jul 17')),
+  createState('month-current', '/station/PUG1701/month?date=2026-07-14', waitForText('Jul 14')),
+  createState('month-loading', MONTH_PATH, waitForSkeleton, TIMEOUT),
+  createState('month-error', MONTH_PATH, waitForText('Service error'), OUTAGE),
+  createOfflineState('month-offline', MONTH_PATH, waitForText('Saved days only')),
+  createOfflineState('compare', '/compare', waitForRole('img', 'Chart')),
+  createOfflineState('compare-unavailable', '/compare', async (page) => {
+    await page.getByRole('button', { name: 'Previous day' }).click();
+    await waitForText('unavailable offline')(page);
+  }),
+  createState('compare-loading', '/compare', waitForSkeleton, { documents, ...TIMEOUT }),
+  createState('compare-empty', '/compare', waitForText('No favorites to compare')),
+];
