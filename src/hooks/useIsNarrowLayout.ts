@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-/** True on a small phone or with large text, where columns must stack. */
-export function useIsNarrowLayout(): boolean {
+/** True when the screen or the text size leaves less than `requiredWidth`, so columns must stack. */
+export function useIsNarrowLayout(requiredWidth = 370): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < 370;
+  return width / fontScale < requiredWidth;
 }

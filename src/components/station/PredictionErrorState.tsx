@@ -33,8 +33,7 @@ const ERROR_CONTENT: Record<PredictionErrorKind, EmptyStateProps> = {
   weakAndVariable: {
     icon: 'wave',
     title: 'Currents here are weak and variable',
-    description:
-      'NOAA publishes no predictions for this spot. Wind moves the water more than the tide does.',
+    description: 'They are too slight and irregular for NOAA to predict.',
   },
 };
 

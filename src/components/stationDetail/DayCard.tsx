@@ -68,22 +68,22 @@ export function DayCard({ state, retry, onChangeVariant, ...chartProps }: DayCar
   }
 
   const { timeline, isCurvePending } = state;
-  const hasCurveFailed = hasPublishedCurve(chartProps) && !isCurvePending;
+  const isEstimate =
+    !isCurvePending && isEstimated(timeline, getDayRange(date, formatter.timeZone));
   return (
     <Card>
       <DayChart {...chartProps} timeline={timeline} />
-      <EventTable station={station} date={date} timeline={timeline} />
-      {isEstimated(timeline, getDayRange(date, formatter.timeZone)) && (
+      {isEstimate && (
         <View className="flex-row items-center border-t border-border pl-3.5">
-          <Text variant="caption" color="textSecondary" className="flex-1 py-2.5 pr-3.5">
-            Estimated curve, drawn between NOAA’s times and{' '}
-            {station.type === 'tide' ? 'heights' : 'speeds'}.
+          <Text variant="caption" color="textSecondary" className="flex-1 py-1.5 pr-2">
+            Estimated curve. The table is NOAA’s.
           </Text>
-          {hasCurveFailed && (
+          {hasPublishedCurve(chartProps) && (
             <Button label="Load curve" variant="plain" isCompact onPress={retry} />
           )}
         </View>
       )}
+      <EventTable station={station} date={date} timeline={timeline} />
     </Card>
   );
 }

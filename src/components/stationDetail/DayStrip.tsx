@@ -99,6 +99,9 @@ export function DayStrip({ station, date, predictions, onChangeDate }: DayStripP
           ? `Next ${PREDICTION_WINDOW_DAYS} days`
           : `${formatDate(dateRange.fromDate, 'monthDay')} – ${formatDate(dateRange.toDate, 'monthDay')}`}
       </SectionTitle>
+      <Text variant="caption" color="textSecondary" className="-mt-3 px-1">
+        Each day’s {names.max} and {names.min}, in {formatter.unit}
+      </Text>
       <ScrollView
         ref={scrollRef}
         horizontal

@@ -10,6 +10,9 @@ import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { FlowIcon, SlackIcon } from './FlowIcon';
 
+const TIDE_ROW_WIDTH = 320;
+const CURRENT_ROW_WIDTH = 385;
+
 function EventIcon({ kind, value, directionDeg }: TimelineEvent) {
   if (kind === 'high') return <Icon name="arrow-collapse-up" size={18} color="tide" />;
   if (kind === 'low') return <Icon name="arrow-collapse-down" size={18} color="tide" />;
@@ -25,8 +28,10 @@ interface EventRowProps {
 }
 
 export function EventRow({ event, note, emphasis, formatter }: EventRowProps) {
-  const isStacked = useIsNarrowLayout();
   const { kind, timeMs, value } = event;
+  const isStacked = useIsNarrowLayout(
+    kind === 'high' || kind === 'low' ? TIDE_ROW_WIDTH : CURRENT_ROW_WIDTH,
+  );
   const hasValue = kind !== 'slack';
   const color = emphasis === 'past' ? 'textSecondary' : 'text';
   const weight = emphasis === 'next' ? 'semibold' : 'medium';

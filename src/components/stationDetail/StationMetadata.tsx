@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { View } from 'react-native';
 
 import { MapThumbnail } from '@/components/map/MapThumbnail';
 import { ListCard } from '@/components/ui/Card';
-import { LabeledRow } from '@/components/ui/LabeledRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { getStateName } from '@/domain/stateNames';
@@ -62,9 +62,12 @@ export const StationMetadata = memo(function StationMetadata({ station, variant 
         {rows.map(
           ([label, value]) =>
             value !== null && (
-              <LabeledRow key={label} label={label} labelColor="textSecondary">
-                <Text className="shrink">{value}</Text>
-              </LabeledRow>
+              <View key={label} accessible className="flex-row justify-between gap-4 px-4 py-3">
+                <Text color="textSecondary" className="max-w-[50%]">
+                  {label}
+                </Text>
+                <Text className="flex-1 text-right">{value}</Text>
+              </View>
             ),
         )}
       </ListCard>

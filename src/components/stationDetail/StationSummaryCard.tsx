@@ -14,8 +14,14 @@ import type { CalendarDate } from '@/domain/time';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { PredictionState } from '@/hooks/usePredictions';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
+import type { PredictionErrorKind } from '@/services/predictionSource';
 
 import { FlowIcon, SlackIcon } from './FlowIcon';
+
+const MISSING_VALUE_TEXTS: Partial<Record<PredictionErrorKind, string>> = {
+  offline: 'Offline',
+  weakAndVariable: 'Weak and variable',
+};
 
 function TrendIcon({ trend, value, directionDeg }: Conditions) {
   if (trend === 'rising') return <Icon name="arrow-top-right" size={18} color="tide" />;
@@ -114,7 +120,11 @@ export function StationSummaryCard({
             <Skeleton className="h-3 w-36" />
           </>
         )}
-        {state.status !== 'loading' && !readout && <Text variant="display">—</Text>}
+        {state.status !== 'loading' && !readout && (
+          <Text variant="value" weight="light" className="text-center">
+            {(state.status === 'failed' && MISSING_VALUE_TEXTS[state.errorKind]) || 'No prediction'}
+          </Text>
+        )}
       </View>
     </BlurCard>
   );

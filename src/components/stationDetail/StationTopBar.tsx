@@ -10,15 +10,25 @@ import type { Station } from '@/domain/station';
 import { getCalendarDate } from '@/domain/time';
 import { formatDate } from '@/domain/timeFormat';
 import { useToday } from '@/hooks/useCurrentTime';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
 
 function UpdatedStamp({ station, fetchedAtMs }: { station: Station; fetchedAtMs: number }) {
   const formatter = useStationFormatter(station);
   const fetchDate = getCalendarDate(fetchedAtMs, formatter.timeZone);
   const isToday = useToday(formatter.timeZone) === fetchDate;
+  const isNarrow = useIsNarrowLayout();
+  const timeText = isNarrow
+    ? formatter.formatTime(fetchedAtMs)
+    : formatter.formatZonedTime(fetchedAtMs);
   return (
-    <Text variant="caption" color="onScene" maxFontSizeMultiplier={1.2} className="text-right">
-      Updated {isToday ? formatter.formatZonedTime(fetchedAtMs) : formatDate(fetchDate, 'monthDay')}
+    <Text
+      variant={isNarrow ? 'chart' : 'caption'}
+      color="onScene"
+      maxFontSizeMultiplier={1.2}
+      className="text-right"
+    >
+      Updated {isToday ? timeText : formatDate(fetchDate, 'monthDay')}
     </Text>
   );
 }
@@ -65,7 +75,7 @@ export function StationTopBar({
             </Text>
           </Pressable>
         )}
-        <View className="flex-1 px-0.5">
+        <View className="flex-1">
           {isScrolled ? (
             <Text variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.2}>
               {station.name}
