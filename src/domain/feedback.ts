@@ -3,8 +3,10 @@ import { z } from 'zod';
 export const MAX_TEXT_LENGTH = 2000;
 
 export const MESSAGE_CATEGORIES = ['problem', 'wrongData', 'idea', 'other'] as const;
+export type MessageCategory = (typeof MESSAGE_CATEGORIES)[number];
+
 const FEEDBACK_CATEGORIES = [...MESSAGE_CATEGORIES, 'crash'] as const;
-export type FeedbackCategory = (typeof FEEDBACK_CATEGORIES)[number];
+type FeedbackCategory = (typeof FEEDBACK_CATEGORIES)[number];
 
 export const CATEGORY_LABELS: Record<FeedbackCategory, string> = {
   problem: 'Problem',

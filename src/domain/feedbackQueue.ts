@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { feedbackSchema } from './feedback';
+import { feedbackSchema, type MessageCategory } from './feedback';
 
 export const MAX_UNSENT_MESSAGE_COUNT = 20;
 const MAX_SENT_MESSAGE_COUNT = 20;
@@ -13,6 +13,9 @@ export const queuedFeedbackSchema = feedbackSchema.extend({
 });
 export type QueuedFeedback = z.infer<typeof queuedFeedbackSchema>;
 
+/** An item that the user wrote. */
+export type QueuedMessage = QueuedFeedback & { category: MessageCategory };
+
 export type DeliveryStatus = 'sending' | 'sent' | 'waiting' | 'rejected' | 'localOnly';
 
 export function isPending(item: QueuedFeedback): boolean {
@@ -23,8 +26,8 @@ function isCrashReport(item: QueuedFeedback): boolean {
   return item.category === 'crash';
 }
 
-export function listMessages(items: QueuedFeedback[]): QueuedFeedback[] {
-  return items.filter((item) => !isCrashReport(item));
+export function listMessages(items: QueuedFeedback[]): QueuedMessage[] {
+  return items.filter((item): item is QueuedMessage => !isCrashReport(item));
 }
 
 export function isQueueFull(items: QueuedFeedback[]): boolean {

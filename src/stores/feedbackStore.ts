@@ -47,7 +47,8 @@ export interface FeedbackStore extends StoreApi<FeedbackState> {
   /** Resolves once the report is stored; sending follows. */
   reportCrash(error: unknown): Promise<void>;
   sendPendingItems(): Promise<void>;
-  removeItem(id: string): Promise<void>;
+  /** Resolves to false when the removal cannot be written. */
+  removeItem(id: string): Promise<boolean>;
   restoreItem(item: QueuedFeedback): Promise<void>;
   /** Reports uncaught errors, and sends now and on each reconnect. Returns the stop function. */
   startDelivery(): () => void;
@@ -141,6 +142,7 @@ export async function loadFeedbackStore(context: FeedbackContext): Promise<Feedb
     async removeItem(id) {
       const isRemoved = await updateItems((items) => items.filter((item) => item.id !== id));
       if (!isRemoved) onWriteError();
+      return isRemoved;
     },
     async restoreItem(item) {
       const isRestored = await enqueueItem(item);
