@@ -6,7 +6,16 @@ export interface FilterOption<Value extends string = string> {
   value: Value;
   /** The stations that have `value` and pass the other filters. */
   stationCount: number;
+  formerName?: string;
 }
+
+/** Older charts and publications use these names. */
+const FORMER_SECTOR_NAMES: Record<string, string> = {
+  'Maryland-National Capital Region': 'Baltimore',
+  'Southeast Alaska': 'Juneau',
+  Virginia: 'Hampton Roads',
+  'Western Alaska and U.S. Arctic': 'Anchorage',
+};
 
 type FilterField = 'uscgSector' | 'waterbodyType' | 'waterbodyName' | 'type';
 
@@ -30,7 +39,11 @@ function createOptions<Value extends string>(
 /** Every sector of the catalog, alphabetically. */
 export function listSectorOptions(stations: readonly Station[], filters: StationFilters) {
   const sectors = [...new Set(stations.map((station) => station.uscgSector))].sort();
-  return createOptions(sectors, countByField(stations, { ...filters, sectors: [] }, 'uscgSector'));
+  const countsBySector = countByField(stations, { ...filters, sectors: [] }, 'uscgSector');
+  return createOptions(sectors, countsBySector).map((option) => ({
+    ...option,
+    formerName: FORMER_SECTOR_NAMES[option.value],
+  }));
 }
 
 export function listWaterbodyTypeOptions(stations: readonly Station[], filters: StationFilters) {

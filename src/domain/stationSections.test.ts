@@ -27,8 +27,8 @@ describe('createSections', () => {
     expect(createNamedSections(name).items[0]).toBe(letter);
   });
 
-  it('gives the bundled catalog one section per letter, in order', () => {
+  it('gives the bundled catalog one section per letter, with digits last', () => {
     const letters = createSections(BUNDLED_STATIONS).sections.map(({ letter }) => letter);
-    expect(letters).toEqual([...new Set(letters)].sort());
+    expect(letters.join('')).toBe('ABCDEFGHIJKLMNOPQRSTUVWYZ#');
   });
 });

@@ -27,12 +27,19 @@ function getSectionLetter(name: string): string {
   return isLetter(letter) ? letter : '#';
 }
 
+/** The catalog sorts names such as "0.2 mile off Flat Point" first; an index lists them last. */
+function moveNumberedNamesToEnd(stations: readonly Station[]): Station[] {
+  const letterStartIndex = stations.findIndex(({ name }) => getSectionLetter(name) !== '#');
+  const numberedCount = Math.max(letterStartIndex, 0);
+  return stations.slice(numberedCount).concat(stations.slice(0, numberedCount));
+}
+
 /** Inserts a header before each initial letter of `stations`, which are in the catalog's order. */
 export function createSections(stations: readonly Station[]): SectionedStations {
   const items: StationListItem[] = [];
   const sections: StationSection[] = [];
   let previousLetter = '';
-  for (const station of stations) {
+  for (const station of moveNumberedNamesToEnd(stations)) {
     const letter = getSectionLetter(station.name);
     if (letter !== previousLetter) {
       sections.push({ letter, itemIndex: items.length });
