@@ -7,6 +7,7 @@ import type { LocationPermission, LocationProvider, PositionResult } from '@/ser
 
 /** An older fix no longer counts as the present position. */
 const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
+const PERMISSION_FAILURES: DeviceLocation['status'][] = ['undetermined', 'denied', 'blocked'];
 
 /** The reason why there is no position. */
 export type LocationFailure =
@@ -60,10 +61,8 @@ export function createLocationStore({ locationProvider, clock }: LocationContext
 
       const permission = await locationProvider.getPermission();
       if (permission !== 'granted') return publishLocation({ status: permission });
-      // A periodic retry after a failed fix leaves the failure on screen until it succeeds.
-      if (previous.status !== 'found' && previous.status !== 'unavailable') {
-        publishLocation({ status: 'locating' });
-      }
+      // With an unchanged permission, the last result stays on screen during a periodic refresh.
+      if (PERMISSION_FAILURES.includes(previous.status)) publishLocation({ status: 'locating' });
 
       const result = await locationProvider.getPosition();
       if (result.status === 'unavailable' && isRecentFix(get().location)) return;

@@ -1,0 +1,243 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { MINUTE_MS } from '@/domain/time';
+import { createFakeLocationProvider, FRIDAY_HARBOR } from '@test/fakes/locationProvider';
+import { createFakeNetworkMonitor } from '@test/fakes/networkMonitor';
+import { createFakePredictionSource } from '@test/fakes/predictionSource';
+import { listStationCards } from '@test/homeLists';
+import { openLink, press, renderApp, restartApp, settle } from '@test/renderApp';
+
+const FRIDAY_HARBOR_NAME = 'Friday Harbor, San Juan Island';
+const DENVER = { lat: 39.74, lon: -104.99 };
+const PENDING_FIX = new Promise(() => {});
+
+function createLocatedProvider(position = FRIDAY_HARBOR) {
+  const positionResult = { status: 'found', position };
+  return createFakeLocationProvider({ permission: 'granted', positionResult });
+}
+
+function renderNearby(options = {}) {
+  return renderApp({ path: 'nearby', locationProvider: createLocatedProvider(), ...options });
+}
+
+function renderWithLocation(providerOptions) {
+  return renderNearby({ locationProvider: createFakeLocationProvider(providerOptions) });
+}
+
+function getCard(name = FRIDAY_HARBOR_NAME) {
+  return within(screen.getByRole('button', { name }));
+}
+
+function pullToRefresh() {
+  return settle(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+}
+
+async function searchSeattle() {
+  await press('Search');
+  await settle(() => fireEvent.changeText(screen.getByLabelText('Search places'), 'seattle'));
+  await settle(() => fireEvent(screen.getByLabelText('Search places'), 'submitEditing'));
+}
+
+describe('rows', () => {
+  it('lists 20 stations, nearest first', async () => {
+    await renderNearby();
+    const cards = await listStationCards('Nearby stations');
+    const distancesNmi = cards.map((card) =>
+      parseFloat(within(card).getByText(/ nmi/).props.children),
+    );
+    expect(cards).toHaveLength(20);
+    expect(distancesNmi).toEqual([...distancesNmi].sort((first, second) => first - second));
+  });
+
+  it('shows the distance, bearing and next event', async () => {
+    await renderNearby();
+    expect(getCard().getByText(/^0\.4 nmi N /)).toBeOnTheScreen();
+    expect(getCard().getByText('High 5:00 PM PDT · 6.6 ft')).toBeOnTheScreen();
+  });
+
+  it('lists the 20 closest tide stations under Tides', async () => {
+    await renderNearby();
+    await press('Tides', 'radio');
+    await listStationCards('Nearby stations');
+    expect(screen.getAllByLabelText('Tide station')).toHaveLength(20);
+    expect(screen.queryByLabelText('Current station')).toBeNull();
+  });
+
+  it('opens the station of a row', async () => {
+    await renderNearby();
+    await press(FRIDAY_HARBOR_NAME);
+    expect(screen.getByRole('button', { name: 'Add to favorites' })).toBeOnTheScreen();
+  });
+
+  it('names the area and its local time in the header', async () => {
+    await renderNearby();
+    expect(screen.getByText('Near Friday Harbor, WA')).toBeOnTheScreen();
+    expect(screen.getByText('Wed, Jul 15 · 11:00 AM PDT')).toBeOnTheScreen();
+  });
+
+  it('follows the clock after the app resumes past midnight', async () => {
+    const { clock } = await renderNearby();
+    await settle(() => clock.setTime('2026-07-16T07:20:00Z'));
+    expect(screen.getByText('Thu, Jul 16 · 12:20 AM PDT')).toBeOnTheScreen();
+    expect(getCard().getByText('High 5:00 AM PDT · 6.6 ft')).toBeOnTheScreen();
+  });
+
+  it('lists a station across the antimeridian', async () => {
+    await renderNearby({ locationProvider: createLocatedProvider({ lat: 51.5, lon: -179.9 }) });
+    const card = getCard('Constantine Harbor, Amchitka Island');
+    expect(card.getByText(/^31 nmi W /)).toBeOnTheScreen();
+  });
+
+  it('offers the closest station when none is within 50 nmi', async () => {
+    await renderNearby({ locationProvider: createLocatedProvider(DENVER) });
+    expect(screen.getByText('No stations within 50 nmi')).toBeOnTheScreen();
+    expect(screen.getByText(/^Closest · \d{3} nmi/)).toBeOnTheScreen();
+  });
+});
+
+describe('requests', () => {
+  it('sends at most one events request per row and no curve request', async () => {
+    const { predictionSource } = await renderNearby();
+    await listStationCards('Nearby stations');
+    const { requests } = predictionSource;
+    expect(new Set(requests.map(({ resource }) => resource))).toEqual(new Set(['events']));
+    expect(new Set(requests.map(({ station }) => station.id)).size).toBe(requests.length);
+  });
+
+  it('sends none when the position arrives behind another tab', async () => {
+    let resolveFix;
+    const positionResult = new Promise((resolve) => (resolveFix = resolve));
+    const { predictionSource } = await renderWithLocation({
+      permission: 'granted',
+      positionResult,
+    });
+    await press('Favorites', 'tab');
+    await settle(() => resolveFix({ status: 'found', position: FRIDAY_HARBOR }));
+    expect(screen.getByText('Near Friday Harbor, WA')).toBeOnTheScreen();
+    expect(predictionSource.requests).toEqual([]);
+  });
+
+  it('shows a dash for a failed row and recovers on pull to refresh', async () => {
+    const predictionSource = createFakePredictionSource();
+    predictionSource.failWith('timeout');
+    await renderNearby({ predictionSource });
+    expect(getCard().getByText('—')).toBeOnTheScreen();
+
+    predictionSource.failWith(null);
+    await pullToRefresh();
+    expect(getCard().getByText('High 5:00 PM PDT · 6.6 ft')).toBeOnTheScreen();
+  });
+
+  it('starts with catalog rows and cached events while every request hangs', async () => {
+    const dependencies = await renderNearby({ path: 'station/9449880' });
+    await press('Add to favorites');
+    dependencies.predictionSource.suspend();
+    await restartApp(dependencies);
+    expect(getCard().getByText('High 5:00 PM PDT · 6.6 ft')).toBeOnTheScreen();
+    expect(screen.getByText('Point George, west of')).toBeOnTheScreen();
+  });
+
+  it('shows a favorite offline on its saved datum', async () => {
+    const dependencies = await renderNearby({ path: 'station/9449880?datum=MSL' });
+    await press('Add to favorites');
+    await restartApp({ ...dependencies, networkMonitor: createFakeNetworkMonitor(false) });
+    expect(getCard().getByText(/· MSL ·/)).toBeOnTheScreen();
+    expect(getCard().getByText('High 5:00 PM PDT · 3.3 ft')).toBeOnTheScreen();
+  });
+});
+
+describe('location', () => {
+  it('asks for the permission and lists stations once it is granted', async () => {
+    await renderWithLocation({ permission: 'undetermined', promptResult: 'granted' });
+    expect(screen.getByText(FRIDAY_HARBOR_NAME)).toBeOnTheScreen();
+  });
+
+  it('does not ask while another tab is shown', async () => {
+    const locationProvider = createFakeLocationProvider({ permission: 'undetermined' });
+    await renderApp({ path: 'favorites', locationProvider });
+    expect(locationProvider.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('does not repeat a dismissed prompt', async () => {
+    const { clock, locationProvider } = await renderWithLocation({ permission: 'undetermined' });
+    await settle(() => clock.advance(MINUTE_MS));
+    await pullToRefresh();
+    await press('Recents', 'tab');
+    await press('Nearby', 'tab');
+    expect(locationProvider.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('asks again when the user presses "Turn on location"', async () => {
+    await renderWithLocation({ permission: 'denied', promptResult: 'granted' });
+    await press('Turn on location');
+    expect(screen.getByText(FRIDAY_HARBOR_NAME)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a permanent denial', { permission: 'blocked' }],
+    ['disabled services', { permission: 'granted', positionResult: { status: 'servicesOff' } }],
+  ])('links to the system settings after %s', async (_, providerOptions) => {
+    const { locationProvider } = await renderWithLocation(providerOptions);
+    await press('Open phone settings');
+    expect(locationProvider.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('notices a permission granted while the app was in the background', async () => {
+    const { clock, locationProvider } = await renderWithLocation({ permission: 'blocked' });
+    locationProvider.permission = 'granted';
+    await settle(() => clock.advance(0));
+    expect(screen.getByText(FRIDAY_HARBOR_NAME)).toBeOnTheScreen();
+  });
+
+  it('recovers from a failed fix with "Try again"', async () => {
+    const { locationProvider } = await renderWithLocation({
+      permission: 'granted',
+      positionResult: { status: 'unavailable' },
+    });
+    locationProvider.positionResult = { status: 'found', position: FRIDAY_HARBOR };
+    await press('Try again');
+    expect(screen.getByText(FRIDAY_HARBOR_NAME)).toBeOnTheScreen();
+  });
+
+  it('reads the position again on pull to refresh', async () => {
+    const { locationProvider } = await renderNearby();
+    locationProvider.positionResult = { status: 'found', position: DENVER };
+    await pullToRefresh();
+    expect(screen.getByText('No stations within 50 nmi')).toBeOnTheScreen();
+  });
+
+  it('hides the rows of an old position while it waits for a new one', async () => {
+    const { clock, locationProvider } = await renderNearby();
+    locationProvider.positionResult = PENDING_FIX;
+    await settle(() => clock.advance(60 * MINUTE_MS));
+    expect(screen.getByLabelText('Finding your location')).toBeOnTheScreen();
+    expect(screen.queryByText(FRIDAY_HARBOR_NAME)).toBeNull();
+  });
+});
+
+describe('place search', () => {
+  it('switches to Nearby and lists the stations around the result', async () => {
+    await renderApp({ path: 'recents' });
+    await searchSeattle();
+    expect(screen.getByText('Around Seattle, WA')).toBeOnTheScreen();
+    expect(screen.getByText(/^Seattle.*Elliott Bay/)).toBeOnTheScreen();
+  });
+
+  it('returns to the device position with "Use my location"', async () => {
+    await renderNearby();
+    await searchSeattle();
+    expect(screen.queryByText(FRIDAY_HARBOR_NAME)).toBeNull();
+
+    await press('Use my location');
+    expect(screen.getByText(FRIDAY_HARBOR_NAME)).toBeOnTheScreen();
+  });
+
+  it('keeps the result while the user visits another screen', async () => {
+    await renderNearby();
+    await searchSeattle();
+    await openLink('settings');
+    await press('Home', 'tab');
+    expect(screen.getByText('Around Seattle, WA')).toBeOnTheScreen();
+  });
+});
