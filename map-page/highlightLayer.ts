@@ -14,6 +14,7 @@ export interface HighlightLayer {
   setSelection(stations: MapStation[]): void;
   setSearchResult(label: MapLabel | null): void;
   setUserPosition(position: Coordinates | null): void;
+  listPositions(): LatLng[];
 }
 
 function createSelectionMarker(stations: MapStation[]): Marker {
@@ -27,7 +28,9 @@ function createSelectionMarker(stations: MapStation[]): Marker {
 }
 
 function createSearchMarker(label: MapLabel): Marker {
-  return createOverlayMarker(label, createElement('search-result', label.name), 'tooltipPane');
+  // Below the stations, which it must not hide, and above the labels of the same pane.
+  const element = createElement('search-result', label.name);
+  return createOverlayMarker(label, element, 'shadowPane').setZIndexOffset(1000);
 }
 
 function createUserMarker(position: Coordinates): Marker {
@@ -64,5 +67,7 @@ export function createHighlightLayer(map: LeafletMap): HighlightLayer {
       userMarker?.remove();
       userMarker = position ? createUserMarker(position).addTo(map) : undefined;
     },
+    listPositions: () =>
+      [selectionMarker, searchMarker, userMarker].flatMap((marker) => marker?.getLatLng() ?? []),
   };
 }

@@ -8,7 +8,7 @@ import { toLatLng } from './elements';
 const isAnimated = !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
 
 export function createLeafletMap(): LeafletMap {
-  return createMap('map', {
+  const map = createMap('map', {
     center: toLatLng(UNITED_STATES_CAMERA.center),
     zoom: UNITED_STATES_CAMERA.zoom,
     minZoom: MIN_MAP_ZOOM,
@@ -27,7 +27,11 @@ export function createLeafletMap(): LeafletMap {
     zoomControl: false,
     attributionControl: false,
     boxZoom: false,
+    trackResize: false,
   });
+  // The page can load before its host has a size, and no window resize event has to follow.
+  new ResizeObserver(() => map.invalidateSize()).observe(map.getContainer());
+  return map;
 }
 
 /** Not animated: Leaflet would ignore a second camera that arrives during the animation. */

@@ -25,6 +25,7 @@ let basemapLayer: BasemapLayer | undefined;
 let stations: MapStation[] = [];
 let visibleTypes: StationType[] = [];
 let labels: MapLabel[] = [];
+let searchResultName: string | undefined;
 
 /** The page has no colors of its own and stays transparent until it receives the theme's. */
 function applyColors(colors: MapColors): void {
@@ -37,7 +38,10 @@ function applyColors(colors: MapColors): void {
 }
 
 function updateLabels(): void {
-  showLabels(labels, stationLayer.listPositions());
+  showLabels(
+    labels.filter(({ name }) => name !== searchResultName),
+    [...stationLayer.listPositions(), ...highlightLayer.listPositions()],
+  );
 }
 
 function updateStations(): void {
@@ -63,9 +67,12 @@ function handleMessage(message: AppMessage): void {
     case 'selection':
       return highlightLayer.setSelection(message.stations);
     case 'searchResult':
-      return highlightLayer.setSearchResult(message.label);
+      searchResultName = message.label?.name;
+      highlightLayer.setSearchResult(message.label);
+      return updateLabels();
     case 'userPosition':
-      return highlightLayer.setUserPosition(message.position);
+      highlightLayer.setUserPosition(message.position);
+      return updateLabels();
     case 'tile':
       return tileClient.resolveRequest(message.requestId, message.tile);
   }
@@ -78,7 +85,7 @@ map.on('moveend', () => {
   sendMessage({ type: 'viewportChange', camera, bounds: getPaddedBounds(map) });
 });
 map.on('click', () => sendMessage({ type: 'press', stationIds: [] }));
-document.addEventListener('pointerdown', () => sendMessage({ type: 'firstTouch' }), { once: true });
+document.addEventListener('pointerdown', () => sendMessage({ type: 'touchStart' }));
 
 addMessageListener(handleMessage);
 sendMessage({ type: 'ready' });

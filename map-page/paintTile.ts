@@ -4,7 +4,7 @@ import { MASK_SIZE_PX, type TileRegion } from '@/domain/map/tiles';
 import { createLandField, getShoreDistance } from './landField';
 
 const SHORELINE_HALF_WIDTH_PX = 1.3;
-const SHORELINE_OPACITY = 0.24;
+const SHORELINE_OPACITY = 0.36;
 
 function parseColor(hexColor: string): number[] {
   return [1, 3, 5].map((start) => parseInt(hexColor.slice(start, start + 2), 16));

@@ -117,7 +117,7 @@ body:not(.themed) {
 .label {
   color: var(--label);
   white-space: nowrap;
-  -webkit-text-stroke: 3px var(--land);
+  -webkit-text-stroke: 2.5px var(--surface);
   paint-order: stroke;
 }
 
@@ -141,10 +141,20 @@ body:not(.themed) {
 }
 
 .user {
-  width: 20px;
-  height: 20px;
-  border: 4px solid var(--surface);
+  position: relative;
+  width: 16px;
+  height: 16px;
+  border: 2px solid var(--surface);
   border-radius: 50%;
   background: var(--text);
-  box-shadow: 0 0 0 2px var(--text);
+}
+
+.user::before {
+  content: '';
+  position: absolute;
+  inset: -14px;
+  z-index: -1;
+  border-radius: 50%;
+  background: var(--text);
+  opacity: 0.25;
 }

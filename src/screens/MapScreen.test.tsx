@@ -117,7 +117,7 @@ describe('the view', () => {
   it('stays where the user left it on return from another tab', async () => {
     const locationProvider = createFakeLocationProvider({ permission: 'granted' });
     const { page } = await renderMap({ locationProvider });
-    await page.sendMessage({ type: 'firstTouch' });
+    await page.sendMessage({ type: 'touchStart' });
     page.messages.length = 0;
 
     await press('Settings', 'tab');

@@ -1,18 +1,18 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { StationMap } from '@/components/map/StationMap';
-import { useDependencies, useStores } from '@/contexts/DependencyProvider';
+import { useUserPosition } from '@/components/map/useUserPosition';
+import { useStores } from '@/contexts/DependencyProvider';
+import { useLocationTracking } from '@/hooks/useLocationTracking';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import type { MainTabParamList } from '@/navigators/routes';
 import { createMapStore } from '@/stores/mapStore';
 
 export function MapScreen({ navigation, route }: BottomTabScreenProps<MainTabParamList, 'Map'>) {
-  const { locationProvider } = useDependencies();
-  const { catalog } = useStores();
+  const { catalog, location } = useStores();
   const showSnackbar = useSnackbar();
-  const [store] = useState(() => createMapStore({ catalog, locationProvider }));
+  const [store] = useState(() => createMapStore({ catalog, location }));
   const stationId = route.params?.stationId;
 
   useEffect(() => {
@@ -24,7 +24,11 @@ export function MapScreen({ navigation, route }: BottomTabScreenProps<MainTabPar
     navigation.setParams({ stationId: undefined });
   }, [stationId, catalog, store, navigation, showSnackbar]);
 
-  useFocusEffect(useCallback(() => void store.getState().refreshUserPosition(), [store]));
+  useLocationTracking();
+  const userPosition = useUserPosition();
+  useEffect(() => {
+    if (userPosition) store.getState().followPosition(userPosition);
+  }, [userPosition, store]);
 
   return <StationMap store={store} />;
 }

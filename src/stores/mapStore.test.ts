@@ -1,20 +1,25 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createStore } from 'zustand/vanilla';
 
+import { createFakeClock } from '@test/fakes/clock';
 import { createFakeLocationProvider, FRIDAY_HARBOR } from '@test/fakes/locationProvider';
 import { getStation } from '@test/fakes/stations';
 
+import { createLocationStore } from './locationStore';
 import { createMapStore } from './mapStore';
 
 const TIDE_STATION = getStation('9449880');
 const CURRENT_STATION = getStation('PUG1701');
-const SEATTLE = { name: 'Seattle', lat: 47.606, lon: -122.332 };
+const SEATTLE = { kind: 'town', name: 'Seattle', lat: 47.606, lon: -122.332 };
 
 function createTestStore(locationOptions = {}) {
   const stations = [TIDE_STATION, CURRENT_STATION];
   const findStation = (id) => stations.find((station) => station.id === id);
   const locationProvider = createFakeLocationProvider(locationOptions);
   const catalog = createStore(() => ({ stations, findStation }));
-  return { getState: createMapStore({ catalog, locationProvider }).getState, locationProvider };
+  const location = createLocationStore({ locationProvider, clock: createFakeClock() });
+  return { getState: createMapStore({ catalog, location }).getState, location, locationProvider };
 }
 
 it('ignores a pressed id that the catalog lacks', () => {
@@ -46,28 +51,42 @@ it('reveals the hidden type of a station that it shows', () => {
 it('selects a search result that is a station', () => {
   const { getState } = createTestStore();
 
-  getState().showSearchResult({ ...TIDE_STATION, station: TIDE_STATION });
+  getState().showSearchResult({ ...TIDE_STATION, kind: 'station', station: TIDE_STATION });
 
   expect(getState()).toMatchObject({ selectedStations: [TIDE_STATION], searchResult: null });
+});
+
+it('shows a waterbody in a wider view than a town at the same position', () => {
+  const { getState } = createTestStore();
+  getState().showSearchResult({ ...FRIDAY_HARBOR, kind: 'town', name: 'Friday Harbor' });
+  const townZoom = getState().camera.zoom;
+
+  getState().showSearchResult({ ...FRIDAY_HARBOR, kind: 'waterbody', name: 'San Juan Channel' });
+
+  expect(getState().camera.zoom).toBeLessThan(townZoom);
 });
 
 it('keeps a requested view when the position arrives later', async () => {
   const { getState } = createTestStore({ permission: 'granted' });
 
-  const refresh = getState().refreshUserPosition();
+  const request = getState().locateUser();
   getState().showSearchResult(SEATTLE);
-  await refresh;
+  await request;
 
   expect(getState().camera.center).toEqual({ lat: 47.606, lon: -122.332 });
 });
 
-it('forgets the position once the permission is revoked', async () => {
-  const { getState, locationProvider } = createTestStore({ permission: 'granted' });
-  await getState().refreshUserPosition();
-  expect(getState().userPosition).toEqual(FRIDAY_HARBOR);
+it('reports the result of a refresh that supersedes its location request', async () => {
+  const { getState, location, locationProvider } = createTestStore({ permission: 'granted' });
+  const resolvers = [];
+  locationProvider.getPosition = () => new Promise((resolve) => resolvers.push(resolve));
+  const request = getState().locateUser();
+  await setImmediate();
+  void location.getState().refreshLocation();
 
-  locationProvider.permission = 'blocked';
-  await getState().refreshUserPosition();
+  resolvers[0]({ status: 'found', position: FRIDAY_HARBOR });
+  await setImmediate();
+  resolvers[1]({ status: 'servicesOff' });
 
-  expect(getState().userPosition).toBeNull();
+  expect(await request).toBe('servicesOff');
 });

@@ -1,65 +1,73 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Coordinates } from '@/domain/geo';
-import { createAreaCamera, createStationCamera, UNITED_STATES_CAMERA } from '@/domain/map/camera';
+import {
+  createAreaCamera,
+  createStationCamera,
+  createWaterbodyCamera,
+  UNITED_STATES_CAMERA,
+} from '@/domain/map/camera';
 import type { MapCamera, MapLabel } from '@/domain/map/messages';
+import type { PlaceSearchResult } from '@/domain/search/placeSearch';
 import { STATION_TYPES, type Station, type StationType } from '@/domain/station';
-import type { LocationPermission, LocationProvider, PositionResult } from '@/services/location';
 
 import type { CatalogStore } from './catalogStore';
-
-export type LocateOutcome = PositionResult['status'] | Exclude<LocationPermission, 'granted'>;
+import type { DeviceLocation, LocationStore } from './locationStore';
 
 export interface MapState {
   /** The last view that the app requested. Each request is a new object; gestures change nothing. */
   camera: MapCamera;
-  /** True until the user moves the map or asks for a view. */
-  isCameraAutomatic: boolean;
+  /** True at first and after `locateUser`, until the user touches the map or asks for a view. */
+  isFollowingUser: boolean;
   visibleTypes: StationType[];
   /** Several stations when they share a position. */
   selectedStations: Station[];
   searchResult: MapLabel | null;
-  userPosition: Coordinates | null;
-  isLocating: boolean;
-  disableAutomaticCamera: () => void;
+  stopFollowingUser: () => void;
   toggleType: (type: StationType) => void;
   selectStations: (stationIds: string[]) => void;
   showStation: (station: Station) => void;
-  showSearchResult: (result: MapLabel & { station?: Station }) => void;
-  /** Reads the position if the permission is already granted. Shows no prompt. */
-  refreshUserPosition: () => Promise<void>;
+  showSearchResult: (result: PlaceSearchResult) => void;
+  /** Moves the map to `position` while `isFollowingUser`. */
+  followPosition: (position: Coordinates) => void;
   /** Asks for the permission if necessary and moves the map to the user. */
-  locateUser: () => Promise<LocateOutcome>;
+  locateUser: () => Promise<DeviceLocation['status']>;
 }
 
 export type MapStore = StoreApi<MapState>;
 
 interface MapContext {
   catalog: CatalogStore;
-  locationProvider: LocationProvider;
+  location: LocationStore;
 }
 
-export function createMapStore({ catalog, locationProvider }: MapContext): MapStore {
+/** A periodic refresh can supersede a request, which then resolves before there is a result. */
+function waitForLocation(store: LocationStore): Promise<DeviceLocation> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(resolveIfSettled);
+    function resolveIfSettled(): void {
+      const { location } = store.getState();
+      if (location.status === 'locating') return;
+      unsubscribe();
+      resolve(location);
+    }
+    resolveIfSettled();
+  });
+}
+
+export function createMapStore({ catalog, location }: MapContext): MapStore {
   return createStore<MapState>((set, get) => {
     const createCamera = (center: Coordinates) =>
       createAreaCamera(center, catalog.getState().stations);
 
-    async function readPosition(): Promise<PositionResult> {
-      const result = await locationProvider.getPosition();
-      if (result.status === 'found') set({ userPosition: result.position });
-      return result;
-    }
-
     return {
       camera: UNITED_STATES_CAMERA,
-      isCameraAutomatic: true,
+      isFollowingUser: true,
       visibleTypes: [...STATION_TYPES],
       selectedStations: [],
       searchResult: null,
-      userPosition: null,
-      isLocating: false,
 
-      disableAutomaticCamera: () => set({ isCameraAutomatic: false }),
+      stopFollowingUser: () => set({ isFollowingUser: false }),
 
       toggleType(type) {
         const { visibleTypes, selectedStations } = get();
@@ -73,50 +81,42 @@ export function createMapStore({ catalog, locationProvider }: MapContext): MapSt
 
       selectStations(stationIds) {
         const { findStation } = catalog.getState();
-        const selectedStations = stationIds.flatMap((id) => findStation(id) ?? []);
-        set({ selectedStations, searchResult: null });
+        const selectedStations = stationIds
+          .flatMap((id) => findStation(id) ?? [])
+          .sort((first, second) => first.name.localeCompare(second.name));
+        set({ selectedStations, searchResult: null, isFollowingUser: false });
       },
 
       showStation(station) {
         if (!get().visibleTypes.includes(station.type)) get().toggleType(station.type);
         set({
           camera: createStationCamera(station),
-          isCameraAutomatic: false,
+          isFollowingUser: false,
           selectedStations: [station],
           searchResult: null,
         });
       },
 
-      showSearchResult({ name, lat, lon, station }) {
+      showSearchResult({ kind, name, lat, lon, station }) {
         if (station) return get().showStation(station);
         set({
-          camera: createCamera({ lat, lon }),
-          isCameraAutomatic: false,
+          camera:
+            kind === 'waterbody' ? createWaterbodyCamera({ lat, lon }) : createCamera({ lat, lon }),
+          isFollowingUser: false,
           selectedStations: [],
           searchResult: { name, lat, lon },
         });
       },
 
-      async refreshUserPosition() {
-        if ((await locationProvider.getPermission()) !== 'granted') {
-          return set({ userPosition: null });
-        }
-        const result = await readPosition();
-        if (result.status === 'found' && get().isCameraAutomatic) {
-          set({ camera: createCamera(result.position) });
-        }
+      followPosition(position) {
+        if (get().isFollowingUser) set({ camera: createCamera(position) });
       },
 
       async locateUser() {
-        const permission = await locationProvider.requestPermission();
-        if (permission !== 'granted') return permission;
-        set({ isLocating: true });
-        const result = await readPosition();
-        set({ isLocating: false });
-        if (result.status === 'found') {
-          const camera = createCamera(result.position);
-          set({ camera, isCameraAutomatic: false, selectedStations: [], searchResult: null });
-        }
+        set({ isFollowingUser: true, selectedStations: [], searchResult: null });
+        await location.getState().requestLocation();
+        const result = await waitForLocation(location);
+        if (result.status === 'found') get().followPosition(result.position);
         return result.status;
       },
     };

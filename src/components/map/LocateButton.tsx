@@ -1,18 +1,21 @@
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useDependencies } from '@/contexts/DependencyProvider';
+import { useDependencies, useStores } from '@/contexts/DependencyProvider';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import type { MapStore } from '@/stores/mapStore';
 
 export function LocateButton({ store }: { store: MapStore }) {
-  const { isLocating, locateUser } = useStore(store);
+  const isLocating = useStore(
+    useStores().location,
+    (state) => state.location.status === 'locating',
+  );
   const { locationProvider } = useDependencies();
   const showSnackbar = useSnackbar();
 
   async function handlePress(): Promise<void> {
     const action = { label: 'Settings', onPress: () => locationProvider.openSystemSettings() };
-    switch (await locateUser()) {
+    switch (await store.getState().locateUser()) {
       case 'undetermined':
       case 'denied':
         return showSnackbar({ text: 'Location off. Search for a place instead.' });
@@ -29,7 +32,6 @@ export function LocateButton({ store }: { store: MapStore }) {
     <IconButton
       icon={isLocating ? 'crosshairs' : 'crosshairs-gps'}
       label={isLocating ? 'Finding your location' : 'Show my location'}
-      isDisabled={isLocating}
       onPress={() => void handlePress()}
     />
   );

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,8 +7,10 @@ import { useStore } from 'zustand';
 import { PlaceSearchSheet } from '@/components/placeSearch/PlaceSearchSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeProvider';
 import { STATION_TYPES } from '@/domain/station';
 import type { MapStore } from '@/stores/mapStore';
+import { withOpacity } from '@/theme/palettes';
 
 import { TypeToggle } from './TypeToggle';
 
@@ -22,6 +25,7 @@ export function MapHeader({ store, onLayout }: MapHeaderProps) {
   const { visibleTypes, toggleType, showSearchResult } = useStore(store);
   const [isSearchVisible, setIsSearchVisible] = useState(false);
   const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
 
   return (
     <View
@@ -30,6 +34,12 @@ export function MapHeader({ store, onLayout }: MapHeaderProps) {
       className="absolute inset-x-0 top-0 gap-1.5 px-4 pb-1"
       style={{ paddingTop: insets.top + 8 }}
     >
+      {/* Keeps the status bar readable over markers and labels. */}
+      <LinearGradient
+        pointerEvents="none"
+        colors={[withOpacity(colors.background, 0.85), withOpacity(colors.background, 0)]}
+        style={{ position: 'absolute', top: 0, left: 0, right: 0, height: insets.top + 32 }}
+      />
       <Pressable
         role="button"
         aria-label={SEARCH_LABEL}

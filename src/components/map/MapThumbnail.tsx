@@ -11,7 +11,9 @@ import { MapAttribution } from './MapAttribution';
 import { StationSymbol } from './StationSymbol';
 
 const HEIGHT = 130;
-const TILE_STYLE = { width: TILE_SIZE_PT, height: TILE_SIZE_PT };
+/** Tiles overlap by 1 pt, which closes the gaps that a fractional pixel ratio leaves. */
+const IMAGE_SIZE = TILE_SIZE_PT + 1;
+const TILE_STYLE = { width: IMAGE_SIZE, height: IMAGE_SIZE };
 
 /** Renders nothing until its mask is read, so it does not delay the screen's first paint. */
 function LandTile({ address, left, top }: ThumbnailTile) {
@@ -26,8 +28,8 @@ function LandTile({ address, left, top }: ThumbnailTile) {
   const region = getRegionInAncestor(address, tile.address.z);
   const transform = [
     { scale: 1 / region.size },
-    { translateX: -region.x * TILE_SIZE_PT },
-    { translateY: -region.y * TILE_SIZE_PT },
+    { translateX: -region.x * IMAGE_SIZE },
+    { translateY: -region.y * IMAGE_SIZE },
   ];
   return (
     <View className="absolute overflow-hidden" style={{ ...TILE_STYLE, left, top }}>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { ScrollView, View } from 'react-native';
 
 import { StationTypeBadge } from '@/components/station/StationTypeBadge';
@@ -31,10 +32,11 @@ interface StationCalloutProps {
 
 /** One row for each station at the selected position. */
 export function StationCallout({ stations, layout }: StationCalloutProps) {
-  const { maxHeight, ...position } = layout;
+  const { maxHeight, arrowX, ...position } = layout;
+  const isAbove = position.top === undefined;
   return (
     <View role="group" aria-label="Selected stations" className="absolute" style={position}>
-      <FadeInView fromOffsetY={position.top === undefined ? 8 : -8}>
+      <FadeInView fromOffsetY={isAbove ? 8 : -8}>
         <ScrollView
           bounces={false}
           showsVerticalScrollIndicator={false}
@@ -47,6 +49,13 @@ export function StationCallout({ stations, layout }: StationCalloutProps) {
             ))}
           </ListCard>
         </ScrollView>
+        <View
+          className={clsx(
+            'absolute -ml-[7px] h-3.5 w-3.5 rotate-45 border-border bg-surface',
+            isAbove ? '-bottom-[6px] border-b border-r' : '-top-[6px] border-l border-t',
+          )}
+          style={{ left: arrowX }}
+        />
       </FadeInView>
     </View>
   );

@@ -50,8 +50,8 @@ export function useMapConnection(store: MapStore) {
         return setViewport(message);
       case 'anchorChange':
         return setAnchor(message.anchor);
-      case 'firstTouch':
-        return store.getState().disableAutomaticCamera();
+      case 'touchStart':
+        return store.getState().stopFollowingUser();
       case 'press':
         return store.getState().selectStations(message.stationIds);
     }

@@ -10,6 +10,7 @@ import type { MapStore } from '@/stores/mapStore';
 import type { Palette } from '@/theme/palettes';
 
 import type { MapConnection, MapViewport } from './useMapConnection';
+import { useUserPosition } from './useUserPosition';
 
 function toMapColors(colors: Palette): MapColors {
   const { mapLand, mapWater, tide, current, surface, text, textSecondary } = colors;
@@ -22,7 +23,8 @@ export function useMapSync(
   connection: MapConnection | undefined,
   viewport: MapViewport | undefined,
 ): void {
-  const { camera, visibleTypes, selectedStations, searchResult, userPosition } = useStore(store);
+  const { camera, visibleTypes, selectedStations, searchResult } = useStore(store);
+  const userPosition = useUserPosition();
   const stations = useStore(useStores().catalog, (state) => state.stations);
   const { colors } = useTheme();
   const gazetteer = useGazetteer();

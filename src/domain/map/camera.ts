@@ -5,10 +5,15 @@ export const MIN_MAP_ZOOM = 2;
 export const MAX_MAP_ZOOM = 13;
 
 const STATION_ZOOM = 12;
-const COAST_ZOOM = 10;
+const WATERBODY_ZOOM = 9;
 const INLAND_ZOOM = 6;
-/** About the half width of a phone's view at COAST_ZOOM. */
-const COAST_RADIUS_NMI = 12;
+/** Each radius is about the half width of a phone's view at that zoom. */
+const AREA_ZOOMS = [
+  { radiusNmi: 5, zoom: 11 },
+  { radiusNmi: 10, zoom: 10 },
+  { radiusNmi: 20, zoom: 9 },
+  { radiusNmi: 40, zoom: 8 },
+];
 
 export const UNITED_STATES_CAMERA: MapCamera = { center: { lat: 38, lon: -96 }, zoom: 3 };
 
@@ -24,12 +29,18 @@ export function createStationCamera({ lat, lon }: Coordinates): MapCamera {
   return { center: { lat, lon }, zoom: STATION_ZOOM };
 }
 
-/** Shows a wider area when no station would be in view. */
+export function createWaterbodyCamera({ lat, lon }: Coordinates): MapCamera {
+  return { center: { lat, lon }, zoom: WATERBODY_ZOOM };
+}
+
+/** The closest view of a position that includes a station. */
 export function createAreaCamera(
   { lat, lon }: Coordinates,
   stations: readonly Coordinates[],
 ): MapCamera {
   const center = { lat, lon };
-  const neighbors = findNearest(stations, center, { limit: 1, radiusNmi: COAST_RADIUS_NMI });
-  return { center, zoom: neighbors.length > 0 ? COAST_ZOOM : INLAND_ZOOM };
+  const area = AREA_ZOOMS.find(
+    ({ radiusNmi }) => findNearest(stations, center, { limit: 1, radiusNmi }).length > 0,
+  );
+  return { center, zoom: area?.zoom ?? INLAND_ZOOM };
 }

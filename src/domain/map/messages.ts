@@ -60,8 +60,8 @@ const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('tileRequest'), requestId: z.int(), address: tileAddressSchema }),
   z.object({ type: z.literal('viewportChange'), camera: cameraSchema, bounds: boundsSchema }),
-  /** The user has touched the map for the first time since the page loaded. */
-  z.object({ type: z.literal('firstTouch') }),
+  /** A gesture has started. */
+  z.object({ type: z.literal('touchStart') }),
   /** `stationIds` is empty for a press on the basemap. */
   z.object({ type: z.literal('press'), stationIds: z.array(z.string()) }),
   /** The selection's position in the view. Null while the map moves or nothing is selected. */
