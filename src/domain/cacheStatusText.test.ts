@@ -35,7 +35,7 @@ it.each([
     'Not saved yet | saves when you are online',
     { state: 'notSaved', hasEntry: false, isOnline: false },
   ],
-  ['Expired | ended Jul 28 | updates when you are online', { state: 'expired', isOnline: false }],
+  ['Expired | ended Jul 28 | connect to update', { state: 'expired', isOnline: false }],
   ['Nothing to save', { state: 'weakAndVariable', hasEntry: false, isOnline: false }],
 ])('reads "%s"', (expectedText, fields) => {
   expect(describeStatus(fields)).toBe(expectedText);

@@ -50,7 +50,7 @@ function formatNextStep(status: CacheStatus, { nowMs, isOnline }: TextContext): 
   if (state === 'loading' || state === 'weakAndVariable') return null;
   if (status.isRefreshing) return entry ? 'updating' : '14 days for offline use';
   if (!isOnline) {
-    if (state === 'expired') return 'updates when you are online';
+    if (state === 'expired') return 'connect to update';
     return entry ? null : 'saves when you are online';
   }
   if (!retry) return null;

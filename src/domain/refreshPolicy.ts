@@ -11,7 +11,7 @@ import {
   type TimeRange,
 } from './time';
 
-export interface DeviceTime {
+interface DeviceTime {
   nowMs: number;
   deviceTimeZone: string;
 }

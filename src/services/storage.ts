@@ -9,11 +9,11 @@ export interface KeyValueStorage {
 }
 
 /** Increase with a tested migration whenever a stored shape changes. See docs/storage.md. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
-export type DocumentReadResult<Data> =
+type DocumentReadResult<Data> =
   | { status: 'found'; data: Data; sizeBytes: number }
   | { status: 'absent' }
   /** The stored text is not a valid document. */

@@ -13,7 +13,7 @@ import type { KeyValueStorage } from '@/services/storage';
 import type { CatalogState } from './catalogStore';
 import type { FavoritesStore } from './favoritesStore';
 
-export interface CacheState {
+interface CacheState {
   stationCaches: StationCaches;
   /** The progress and outcomes of the latest `refreshAll`, in the order of the favorites. */
   manualRefreshes: StationRefresh[];
@@ -26,7 +26,7 @@ export interface CacheState {
   clearManualRefreshes: () => void;
 }
 
-export type CacheStore = StoreApi<CacheState>;
+type CacheStore = StoreApi<CacheState>;
 
 interface CacheContext {
   storage: KeyValueStorage;

@@ -21,7 +21,7 @@ const BACKUP_KEY = 'fairtide:favoritesBackup';
 
 type AddResult = 'added' | 'limitReached';
 
-export interface FavoritesState {
+interface FavoritesState {
   /** In the user's order. */
   favorites: Favorite[];
   /** The stored list was unreadable, and `favorites` was rebuilt from the prediction cache. */

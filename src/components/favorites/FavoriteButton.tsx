@@ -23,7 +23,7 @@ export function FavoriteButton({ station, variant }: StationVariant) {
     }
     return networkMonitor.isOnline()
       ? 'Added to favorites. Saving 14 days for offline use.'
-      : 'Added to favorites. Predictions are not saved yet; they will be when you are online.';
+      : 'Added to favorites. Predictions are not saved yet: you are offline.';
   }
 
   function toggleFavorite(): void {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync } from 'expo-haptics';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { AccessibilityInfo, View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -18,6 +18,8 @@ import { CacheStatusLine } from './CacheStatusLine';
 
 export const DRAG_DELAY_MS = 350;
 const REMOVE_THRESHOLD = 120;
+// The card slides across the page margin.
+const SWIPE_CONTAINER_STYLE = { overflow: 'visible' } as const;
 
 interface FavoriteRowProps {
   favorite: Favorite;
@@ -49,6 +51,7 @@ export const FavoriteRow = memo(function FavoriteRow({
   const { removeFavorite } = useFavoriteActions();
   const { formatVariant } = useStationFormatter(station);
   const startDrag = useReorderableDrag();
+  const [isSwiping, setIsSwiping] = useState(false);
   const variant = getFavoriteVariant(favorite, station);
 
   const accessibilityActions = [
@@ -69,7 +72,13 @@ export const FavoriteRow = memo(function FavoriteRow({
     if (actionName === 'remove') removeFavorite(station.id, station.name);
   }
 
+  // A swipe starts as a press, which must neither open the station nor start a drag.
+  function handlePress(): void {
+    if (!isSwiping) navigation.navigate('StationDetail', { stationId: station.id });
+  }
+
   function handleLongPress(): void {
+    if (isSwiping) return;
     void impactAsync();
     startDrag();
   }
@@ -79,6 +88,9 @@ export const FavoriteRow = memo(function FavoriteRow({
       renderRightActions={renderRemoveAction}
       rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}
+      containerStyle={SWIPE_CONTAINER_STYLE}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => removeFavorite(station.id, station.name)}
     >
       <StationCard
@@ -87,7 +99,7 @@ export const FavoriteRow = memo(function FavoriteRow({
         subtitle={`${formatVariant(variant)} · ${station.waterbodyName ?? station.id}`}
         trailing={<Icon name="drag-horizontal-variant" color="textSecondary" />}
         footer={<CacheStatusLine station={station} variant={variant} alwaysShowsBadge />}
-        onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}
+        onPress={handlePress}
         onLongPress={handleLongPress}
         delayLongPress={DRAG_DELAY_MS}
         accessibilityActions={accessibilityActions}

@@ -58,7 +58,7 @@ export function OfflinePanel() {
             label="Refresh all"
             isCompact
             isDisabled={countFinishedRefreshes(refreshes) < refreshes.length}
-            onPress={refreshAll}
+            onPress={() => void refreshAll()}
           />
         )}
       </View>

@@ -15,7 +15,7 @@ interface FavoritesRefresherContext extends RefreshContext {
   findStation: (stationId: string) => Station | undefined;
 }
 
-export interface FavoritesRefresher {
+interface FavoritesRefresher {
   /** Keeps the cache up to date until the returned function is called. */
   start(): () => void;
   /** Refreshes one favorite, whatever its age and backoff. */
