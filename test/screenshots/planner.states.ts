@@ -19,7 +19,8 @@ function createState(name, path, prepare, options = {}) {
 function createTypedState(name, typedText, expectedText) {
   return createState(name, PLANNER_PATH, async (page) => {
     await waitForText('results')(page);
-    await page.getByRole('textbox').fill(typedText);
+    await page.getByRole('textbox').clear();
+    await page.keyboard.type(typedText, { delay: 50 });
     await waitForText(expectedText)(page);
   });
 }

@@ -127,7 +127,7 @@ export function MonthDayRow({ station, variant, row, today }: MonthDayRowProps) 
           <Icon name={MOON_PHASE_ICONS[moonPhase.name]} size={16} color="textSecondary" />
         </View>
       </View>
-      <View className="flex-row flex-wrap">
+      <View className="flex-row flex-wrap gap-y-1">
         {events.map((event) => (
           <EventCell key={`${event.timeMs}${event.kind}`} event={event} formatter={formatter} />
         ))}

@@ -29,7 +29,7 @@ export function RangePlaceholder({ station, state, onRetry }: RangePlaceholderPr
   }
   return (
     <ListCard accessible role="progressbar" aria-label="Loading predictions" className="mx-4">
-      {[0, 1, 2, 3, 4].map((rowIndex) => (
+      {[0, 1, 2, 3].map((rowIndex) => (
         <View key={rowIndex} className="flex-row items-center gap-4 p-4">
           <Skeleton className="h-9 w-10" />
           <View className="flex-1 gap-2">

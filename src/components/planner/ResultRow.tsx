@@ -30,7 +30,7 @@ export function ResultRow({ station, variant, query, result, searchedRange }: Re
   const date = getCalendarDate(result.startMs, formatter.timeZone);
   const intervalText = formatInterval(result, formatter);
   const title = `${formatDate(date, 'weekdayMonthDay')}, ${intervalText}`;
-  const extremeText = `${formatExtreme(result.extreme, query.comparison, formatter)} at ${formatter.formatTime(result.extreme.timeMs)}`;
+  const extremeText = formatExtreme(result, query.comparison, formatter);
   const durationText = [
     result.isEstimate && 'Estimated',
     formatIntervalDuration(result),

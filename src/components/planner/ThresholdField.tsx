@@ -66,7 +66,7 @@ export function ThresholdField(props: ThresholdFieldProps) {
             {variantText}
           </Text>
         </View>
-        <View className="flex-row items-center gap-1">
+        <View className="ml-auto flex-row items-center gap-1">
           <IconButton icon="minus" label={`Decrease ${quantity}`} onPress={() => applyStep(-1)} />
           <View
             className={clsx(

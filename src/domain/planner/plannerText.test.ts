@@ -4,7 +4,7 @@ import { createRange } from '@test/fakes/timelines';
 import { DEFAULT_SETTINGS } from '../settings';
 import { createStationFormatter } from '../stationFormatter';
 
-import { formatInterval, formatIntervalDuration } from './plannerText';
+import { formatExtreme, formatInterval, formatIntervalDuration } from './plannerText';
 
 const station = getStation('9447130');
 const formatter = createStationFormatter(station, station.timeZone, DEFAULT_SETTINGS);
@@ -19,4 +19,14 @@ it.each([
   const range = createRange(start, end);
   expect(formatInterval(range, formatter)).toBe(expectedTimes);
   expect(formatIntervalDuration(range)).toBe(expectedDuration);
+});
+
+it('names the date of the extreme in an interval of several days', () => {
+  const result = {
+    ...createRange('2026-07-17T08:00-07:00', '2026-07-24T10:30-07:00'),
+    extreme: { timeMs: Date.parse('2026-07-21T13:28-07:00'), value: -0.3048 },
+  };
+  expect(formatExtreme(result, 'heightBelow', formatter)).toBe(
+    'Lowest -1.0 ft on Jul 21 at 1:28 PM',
+  );
 });

@@ -1,9 +1,9 @@
 import type { StationFormatter } from '../stationFormatter';
 import { DAY_MS, getCalendarDate, HOUR_MS, type TimeRange } from '../time';
 import { formatDate, formatDuration } from '../timeFormat';
-import type { Sample } from '../timeline';
 
 import type { Comparison, PlannerQuery } from './query';
+import type { PlannerResult } from './results';
 import { formatThreshold } from './threshold';
 
 export const ESTIMATE_NOTICE =
@@ -54,13 +54,17 @@ export function formatIntervalDuration({ startMs, endMs }: TimeRange): string {
   return `${Math.floor(durationMs / DAY_MS)} d ${Math.floor((durationMs % DAY_MS) / HOUR_MS)} h`;
 }
 
-/** "Lowest -1.2 ft", "Weakest 0.2 kn" or "Slack" */
+/** "Lowest -1.2 ft at 1:28 PM" or "Slack at 1:28 PM", with the date in an interval of a day or more. */
 export function formatExtreme(
-  extreme: Sample,
+  { startMs, endMs, extreme: { timeMs, value } }: PlannerResult,
   comparison: Comparison,
   formatter: StationFormatter,
 ): string {
-  return comparison === 'speedBelow' && extreme.value === 0
+  const isSlack = comparison === 'speedBelow' && value === 0;
+  const valueText = isSlack
     ? 'Slack'
-    : `${EXTREME_LABELS[comparison]} ${formatter.formatValue(extreme.value)}`;
+    : `${EXTREME_LABELS[comparison]} ${formatter.formatValue(value)}`;
+  const date = getCalendarDate(timeMs, formatter.timeZone);
+  const dateText = endMs - startMs < DAY_MS ? '' : ` on ${formatDate(date, 'monthDay')}`;
+  return `${valueText}${dateText} at ${formatter.formatTime(timeMs)}`;
 }

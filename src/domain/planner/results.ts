@@ -2,7 +2,7 @@ import { least } from 'd3-array';
 
 import { findMatchingIntervals } from '../intervals';
 import type { TimeRange } from '../time';
-import { isEstimated, sampleTimeline, type Sample, type Timeline } from '../timeline';
+import { isEstimated, listEvents, sampleTimeline, type Sample, type Timeline } from '../timeline';
 import { toDisplayUnit, toStoredUnit, type ValueUnit } from '../units';
 
 import { getValueBounds, type Comparison, type PlannerQuery } from './query';
@@ -21,14 +21,22 @@ const SCORE_FUNCTIONS: Record<Comparison, (sample: Sample) => number> = {
   speedBelow: ({ value }) => Math.abs(value),
 };
 
+/** In meters or knots. A curve sample must exceed an event by this much to replace it. */
+const EVENT_TOLERANCE = 0.005;
+
 /** The sample of `ranges` that comes nearest to meeting `comparison`, or meets it best. */
 function findExtreme(
   timeline: Timeline,
   ranges: TimeRange[],
   comparison: Comparison,
 ): Sample | undefined {
+  const getScore = SCORE_FUNCTIONS[comparison];
   const samples = ranges.flatMap((range) => sampleTimeline(timeline, range));
-  return least(samples, SCORE_FUNCTIONS[comparison]);
+  const events = ranges.flatMap((range) => listEvents(timeline, range));
+  const sample = least(samples, getScore);
+  const event = least(events, getScore);
+  // The curve is flat around an extreme, so its best sample can be minutes from NOAA's table time.
+  return sample && event && getScore(event) - getScore(sample) <= EVENT_TOLERANCE ? event : sample;
 }
 
 /** The ordered, disjoint intervals of `searchRanges` that meet the query's condition. */

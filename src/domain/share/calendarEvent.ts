@@ -37,7 +37,7 @@ export function createCalendarFile({
   const descriptionLines = [
     formatStationReference(stationVariant),
     formatValueReference(stationVariant, formatter),
-    `${formatExtreme(extreme, query.comparison, formatter)} at ${formatter.formatZonedTime(extreme.timeMs)}`,
+    `${formatExtreme(result, query.comparison, formatter)} ${formatter.formatZone(extreme.timeMs)}`,
     ...(isEstimate ? [ESTIMATE_NOTICE] : []),
     '',
     ...listFooterLines(stationVariant, date),
