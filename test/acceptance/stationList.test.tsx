@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { EMPTY_FILTERS } from '@/domain/settings';
+import * as gazetteerService from '@/services/gazetteer';
 
 import catalog from '../../assets/data/stations.json';
 import { press, renderApp, restartApp, settle } from '../renderApp';
@@ -170,6 +171,16 @@ describe('place search', () => {
     await renderApp({ path: 'map' });
     await press('Search for a place');
   }
+
+  it('loads the gazetteer on first use and not at start-up', async () => {
+    const loadGazetteer = jest.spyOn(gazetteerService, 'loadGazetteer');
+    await renderApp();
+    expect(loadGazetteer).not.toHaveBeenCalled();
+
+    await press('Map', 'tab');
+    await press('Search for a place');
+    expect(loadGazetteer).toHaveBeenCalledTimes(1);
+  });
 
   it('closes when a result is chosen', async () => {
     await openPlaceSearch();

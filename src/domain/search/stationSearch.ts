@@ -2,13 +2,13 @@ import type { Station } from '../station';
 import { searchTable } from './textSearch';
 import { createTextTable, type SearchFields } from './textTable';
 
-export interface StationSearchResult {
+interface StationSearchResult {
   /** Best match first. */
   stations: Station[];
   isCorrected: boolean;
 }
 
-export type StationSearch = (query: string) => StationSearchResult;
+type StationSearch = (query: string) => StationSearchResult;
 
 /** NOAA names a station by its site and then qualifies it: "Seattle (Madison St.), Elliott Bay". */
 export function getStationFields(station: Station): SearchFields {
