@@ -1,7 +1,7 @@
 import { bisector } from 'd3-array';
 
 import type { Curve, PredictionEvent, Predictions } from './predictions';
-import { containsTime, MINUTE_MS, type TimeRange } from './time';
+import { MINUTE_MS, type TimeRange } from './time';
 
 /** `value` is meters above the datum, or knots with flood positive and ebb negative. */
 export interface Sample {
@@ -54,7 +54,10 @@ export function createTimeline({ events, curve }: Predictions): Timeline {
 }
 
 export function listEvents({ events }: Timeline, range: TimeRange): TimelineEvent[] {
-  return events.filter((event) => containsTime(range, event.timeMs));
+  return events.slice(
+    eventBisector.left(events, range.startMs),
+    eventBisector.left(events, range.endMs),
+  );
 }
 
 /** The last event at or before `timeMs`. */

@@ -100,7 +100,7 @@ describe('tides', () => {
       ],
       { path: 'station/8729840' },
     );
-    expect(screen.getByText('The tide does not turn on this date.')).toBeOnTheScreen();
+    expect(screen.getByText('No high or low on this day.')).toBeOnTheScreen();
   });
 
   it('derives no event from an oscillation of the curve', async () => {

@@ -24,6 +24,10 @@ interface StationCardProps extends StationVariant, InteractionProps {
   footer?: ReactNode;
 }
 
+function keepUnitWithNumber(text: string): string {
+  return text.replace(/ (?=\S+$)/, '\u00A0');
+}
+
 /** A station with its trend, next event and a small curve, which it loads itself. */
 export function StationCard({
   station,
@@ -72,7 +76,12 @@ export function StationCard({
                     ` · ${formatter.formatValue(conditions.value)} now`}
                 </Text>
               )}
-              <Text weight="medium">{nextEventText}</Text>
+              {state.status === 'failed' && state.errorKind !== 'weakAndVariable' && (
+                <Text variant="caption" color="textSecondary">
+                  Next event unavailable
+                </Text>
+              )}
+              <Text weight="medium">{keepUnitWithNumber(nextEventText)}</Text>
             </View>
           )}
           {state.status === 'loaded' && (

@@ -7,11 +7,10 @@ import { Text } from '@/components/ui/Text';
 import { getMoonPhase, getSunTimes } from '@/domain/astronomy';
 import { getDayExtremes } from '@/domain/daySummary';
 import type { Station } from '@/domain/station';
-import { getCalendarDate, getDayRange, type CalendarDate } from '@/domain/time';
+import { formatDayOffset, POLAR_TEXTS } from '@/domain/sunText';
+import { getDayRange, type CalendarDate } from '@/domain/time';
 import type { Timeline } from '@/domain/timeline';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
-
-const POLAR_TEXTS = { day: 'Sun up all day', night: 'Sun down all day' };
 
 interface TileProps {
   icon: IconName;
@@ -58,9 +57,8 @@ function SunTiles({ station, date }: DayTilesProps) {
 
   function formatSunEvent(timeMs: number | null): Pick<TileProps, 'value' | 'suffix'> {
     if (timeMs === null) return { value: 'None' };
-    const eventDate = getCalendarDate(timeMs, formatter.timeZone);
-    const otherDayText = eventDate > date ? 'next day' : 'day before';
-    const suffix = eventDate === date ? formatter.formatZone(timeMs) : otherDayText;
+    const suffix =
+      formatDayOffset(timeMs, date, formatter.timeZone) ?? formatter.formatZone(timeMs);
     return { value: formatter.formatTime(timeMs), suffix };
   }
 

@@ -4,6 +4,7 @@ import { CacheStatusLine } from '@/components/favorites/CacheStatusLine';
 import { Text } from '@/components/ui/Text';
 import type { StationVariant } from '@/domain/station';
 import { getDayRange, type CalendarDate } from '@/domain/time';
+import { formatZoneSpan } from '@/domain/zoneSpan';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
 
 interface DayFootnoteProps extends StationVariant {
@@ -13,8 +14,7 @@ interface DayFootnoteProps extends StationVariant {
 /** The offline status of a favorite, and the datum and time zone of the table above. */
 export function DayFootnote({ station, variant, date }: DayFootnoteProps) {
   const formatter = useStationFormatter(station);
-  const { startMs, endMs } = getDayRange(date, formatter.timeZone);
-  const zones = [...new Set([startMs, endMs - 1].map(formatter.formatZone))].join(', then ');
+  const zones = formatZoneSpan(getDayRange(date, formatter.timeZone), formatter.timeZone);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-1">
       <CacheStatusLine station={station} variant={variant} />

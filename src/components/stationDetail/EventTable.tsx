@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { findSlackInterval, SLACK_THRESHOLD_KN } from '@/domain/intervals';
+import { NO_EVENT_TEXTS } from '@/domain/share/dayText';
 import type { Station } from '@/domain/station';
 import { containsTime, getDayRange, type CalendarDate } from '@/domain/time';
 import { formatDuration } from '@/domain/timeFormat';
@@ -40,9 +41,7 @@ export function EventTable({ station, date, timeline }: EventTableProps) {
   if (events.length === 0) {
     return (
       <Text color="textSecondary" className="border-t border-border p-4 text-center">
-        {station.type === 'tide'
-          ? 'The tide does not turn on this date.'
-          : 'The current has no slack or maximum on this date.'}
+        {NO_EVENT_TEXTS[station.type]}
       </Text>
     );
   }
