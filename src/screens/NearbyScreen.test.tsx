@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { Dimensions, RefreshControl } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/time';
 import { createFakeLocationProvider, FRIDAY_HARBOR } from '@test/fakes/locationProvider';
@@ -38,6 +38,9 @@ async function searchSeattle() {
   await settle(() => fireEvent.changeText(screen.getByLabelText('Search places'), 'seattle'));
   await settle(() => fireEvent(screen.getByLabelText('Search places'), 'submitEditing'));
 }
+
+// The preset's font scale of 2 selects the compact header, which omits the time.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 describe('rows', () => {
   it('lists 20 stations, nearest first', async () => {
@@ -136,6 +139,11 @@ describe('requests', () => {
     await restartApp(dependencies);
     expect(getCard().getByText('High 5:00 PM PDT · 6.6 ft')).toBeOnTheScreen();
     expect(screen.getByText('Point George, west of')).toBeOnTheScreen();
+  });
+
+  it('says why rows have no predictions while offline', async () => {
+    await renderNearby({ networkMonitor: createFakeNetworkMonitor(false) });
+    expect(screen.getByText(/^You’re offline/)).toBeOnTheScreen();
   });
 
   it('shows a favorite offline on its saved datum', async () => {

@@ -20,7 +20,8 @@ export function HomeHeader({ isCompact }: { isCompact: boolean }) {
   const { icon, title, timeText, sky } = useHomeArea();
 
   return (
-    <SceneHeader sky={sky}>
+    // The sun's glow would lie behind the compact caption.
+    <SceneHeader sky={isCompact ? { ...sky, luminary: null } : sky}>
       <SceneStatusBar />
       <View className="min-h-[64px] flex-row items-center gap-3 px-4 py-1.5">
         <View className={clsx('flex-1', isCompact && 'pb-1.5')}>

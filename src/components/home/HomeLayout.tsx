@@ -16,7 +16,7 @@ import { HEADER_COLLAPSE_DISTANCE, HomeContext } from './HomeContext';
 import { HomeHeader, PAGE_OVERLAP } from './HomeHeader';
 
 /** In a shorter window, divided by the font scale, the scene would leave too little of the list. */
-const MIN_SCENE_WINDOW_HEIGHT = 640;
+const MIN_SCENE_WINDOW_HEIGHT = 700;
 
 /** The scene header, and `children` as a page that slides over it when a list scrolls. */
 export function HomeLayout({ children }: { children: ReactNode }) {

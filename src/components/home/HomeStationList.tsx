@@ -6,10 +6,12 @@ import Animated from 'react-native-reanimated';
 import { FadeInView } from '@/components/ui/FadeInView';
 import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { useHeaderScrollHandler } from './HomeContext';
 import { HomeStationRow, type HomeStationRowProps } from './HomeStationRow';
+import { OfflineNotice } from './OfflineNotice';
 
 const CONTENT_STYLE = { flexGrow: 1, gap: 10, paddingHorizontal: 16, paddingTop: 8 };
 
@@ -41,6 +43,7 @@ export function HomeStationList({
   useScrollToTop(listRef);
   const handleScroll = useHeaderScrollHandler();
   const refreshProps = usePullToRefresh(refresh);
+  const isOnline = useIsOnline();
   const paddingBottom = useBottomClearance();
 
   return (
@@ -51,7 +54,12 @@ export function HomeStationList({
       keyExtractor={(row) => row.station.id}
       renderItem={renderRow}
       initialNumToRender={6}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {!isOnline && rows.length > 0 && <OfflineNotice />}
+        </>
+      }
       ListEmptyComponent={emptyState}
       refreshControl={<ThemedRefreshControl {...refreshProps} />}
       onScroll={handleScroll}

@@ -26,20 +26,20 @@ const FAILURE_CONTENT: Record<LocationFailure, FailureContent> = {
   },
   blocked: {
     ...LOCATION_OFF,
-    description: 'Search for a harbor or town, or allow location for Fairtide in phone settings.',
+    description: 'Search for a harbor or town, or allow Fairtide to use location.',
     recoveryLabel: 'Open phone settings',
     needsSystemSettings: true,
   },
   servicesOff: {
     ...LOCATION_OFF,
-    description: 'Location services are off on this phone. Turn them on, or search for a place.',
+    description: 'Location services are off on this phone. You can still search.',
     recoveryLabel: 'Open phone settings',
     needsSystemSettings: true,
   },
   unavailable: {
     icon: 'crosshairs-question',
     title: 'Can’t find your location',
-    description: 'Try again with a clear view of the sky, or search for a harbor or town.',
+    description: 'Try again under open sky, or search for a harbor or town.',
     recoveryLabel: 'Try again',
   },
 };

@@ -22,8 +22,8 @@ function SearchOriginBanner({ name }: { name: string }) {
   }
 
   return (
-    <View className="mt-1 flex-row flex-wrap items-center justify-between rounded-card bg-primary/10 pl-4">
-      <View className="min-w-24 flex-1 py-2">
+    <View className="mt-1 flex-row flex-wrap items-center justify-between rounded-card bg-primary/10">
+      <View className="max-w-full py-2 pl-4">
         <Text variant="caption" color="textSecondary">
           Distances from
         </Text>
