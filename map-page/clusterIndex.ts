@@ -17,7 +17,7 @@ export interface Cluster extends Coordinates {
   expansionZoom: number | null;
 }
 
-export type ClusterIndex = (bounds: MapBounds, zoom: number) => Cluster[];
+type ClusterIndex = (bounds: MapBounds, zoom: number) => Cluster[];
 
 export function createClusterIndex(stations: readonly MapStation[]): ClusterIndex {
   const index = new Supercluster<MapStation>({

@@ -10,7 +10,7 @@ import { createElement, createOverlayMarker } from './elements';
 import { createStationSymbol } from './stationSymbol';
 
 /** The selected stations, the search result and the user's position. */
-export interface HighlightLayer {
+interface HighlightLayer {
   setSelection(stations: MapStation[]): void;
   setSearchResult(label: MapLabel | null): void;
   setUserPosition(position: Coordinates | null): void;
@@ -28,9 +28,7 @@ function createSelectionMarker(stations: MapStation[]): Marker {
 }
 
 function createSearchMarker(label: MapLabel): Marker {
-  // Below the stations, which it must not hide, and above the labels of the same pane.
-  const element = createElement('search-result', label.name);
-  return createOverlayMarker(label, element, 'shadowPane').setZIndexOffset(1000);
+  return createOverlayMarker(label, createElement('search-result', label.name), 'tooltipPane');
 }
 
 function createUserMarker(position: Coordinates): Marker {

@@ -12,7 +12,7 @@ const CHARACTER_WIDTH_PT = 6.8;
 const LABEL_SPACING_PT = 12;
 
 /** Shows `labels`, earlier ones first, where they cover no marker and no other label. */
-export type LabelLayer = (labels: MapLabel[], markerPositions: LatLng[]) => void;
+type LabelLayer = (labels: MapLabel[], markerPositions: LatLng[]) => void;
 
 export function createLabelLayer(map: LeafletMap): LabelLayer {
   const group = layerGroup().addTo(map);

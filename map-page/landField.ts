@@ -76,10 +76,13 @@ export function getShoreDistance(field: Float32Array, size: number, x: number, y
   const value = field[index] ?? 0;
   if (value < 0.02) return -Infinity;
   if (value > 0.98) return Infinity;
-  const [left, right] = [Math.min(1, x), Math.min(1, size - 1 - x)];
-  const [up, down] = [Math.min(1, y), Math.min(1, size - 1 - y)];
+  // A difference is one-sided at the field's edge.
+  const left = Math.min(1, x);
+  const right = Math.min(1, size - 1 - x);
+  const up = Math.min(1, y);
+  const down = Math.min(1, size - 1 - y);
   const slopeX = ((field[index + right] ?? 0) - (field[index - left] ?? 0)) / (left + right);
   const slopeY =
     ((field[index + down * size] ?? 0) - (field[index - up * size] ?? 0)) / (up + down);
-  return (value - 0.5) / (Math.hypot(slopeX, slopeY) + Number.EPSILON);
+  return (value - 0.5) / (Math.sqrt(slopeX ** 2 + slopeY ** 2) + Number.EPSILON);
 }

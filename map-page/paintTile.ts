@@ -5,6 +5,9 @@ import { createLandField, getShoreDistance } from './landField';
 
 const SHORELINE_HALF_WIDTH_PX = 1.3;
 const SHORELINE_OPACITY = 0.36;
+/** The color ramp covers this distance on each side of the shoreline. */
+const RAMP_RADIUS_PX = 2;
+const RAMP_LENGTH = 65;
 
 function parseColor(hexColor: string): number[] {
   return [1, 3, 5].map((start) => parseInt(hexColor.slice(start, start + 2), 16));
@@ -14,8 +17,19 @@ function clampToUnit(value: number): number {
   return Math.min(1, Math.max(0, value));
 }
 
-function interpolate(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
+function mixColors(from: number[], to: number[], fraction: number): number[] {
+  return from.map((channel, index) => channel + ((to[index] ?? 0) - channel) * fraction);
+}
+
+/** Opaque pixels, from water through the shoreline to land. */
+function createColorRamp({ water, land, label }: MapColors): Uint32Array {
+  const channels = Array.from({ length: RAMP_LENGTH }, (_, index) => {
+    const distance = ((2 * index) / (RAMP_LENGTH - 1) - 1) * RAMP_RADIUS_PX;
+    const fill = mixColors(parseColor(water), parseColor(land), clampToUnit(0.5 + distance));
+    const opacity = SHORELINE_OPACITY * clampToUnit(SHORELINE_HALF_WIDTH_PX - Math.abs(distance));
+    return [...mixColors(fill, parseColor(label), opacity), 255];
+  });
+  return new Uint32Array(Uint8ClampedArray.from(channels.flat()).buffer);
 }
 
 /** Fills `canvas` with `region` of the `mask` image, in the theme's colors. */
@@ -29,24 +43,15 @@ export function paintTile(
   if (!context) return;
   context.drawImage(mask, 0, 0);
   const image = context.getImageData(0, 0, MASK_SIZE_PX, MASK_SIZE_PX);
-  const pixels = image.data;
-  const field = createLandField(pixels, MASK_SIZE_PX, region);
-  const water = parseColor(colors.water);
-  const land = parseColor(colors.land);
-  const shoreline = parseColor(colors.label);
+  const field = createLandField(image.data, MASK_SIZE_PX, region);
+  const ramp = createColorRamp(colors);
 
+  const pixels = new Uint32Array(image.data.buffer);
   for (let y = 0; y < MASK_SIZE_PX; y += 1) {
     for (let x = 0; x < MASK_SIZE_PX; x += 1) {
       const distance = getShoreDistance(field, MASK_SIZE_PX, x, y);
-      const landFraction = clampToUnit(0.5 + distance);
-      const shorelineFraction =
-        SHORELINE_OPACITY * clampToUnit(SHORELINE_HALF_WIDTH_PX - Math.abs(distance));
-      const offset = (y * MASK_SIZE_PX + x) * 4;
-      for (let channel = 0; channel < 3; channel += 1) {
-        const fill = interpolate(water[channel] ?? 0, land[channel] ?? 0, landFraction);
-        pixels[offset + channel] = interpolate(fill, shoreline[channel] ?? 0, shorelineFraction);
-      }
-      pixels[offset + 3] = 255;
+      const rampPosition = clampToUnit(0.5 + distance / (2 * RAMP_RADIUS_PX));
+      pixels[y * MASK_SIZE_PX + x] = ramp[Math.round(rampPosition * (RAMP_LENGTH - 1))] ?? 0;
     }
   }
   context.putImageData(image, 0, 0);

@@ -11,7 +11,7 @@ import { getPaddedBounds } from './viewport';
 /** A press zooms in by at least this much, since one level often divides a cluster only in two. */
 const MIN_ZOOM_STEP = 2;
 
-export interface StationLayer {
+interface StationLayer {
   setStations(stations: MapStation[]): void;
   /** Adds and removes markers to match the view. */
   update(): void;

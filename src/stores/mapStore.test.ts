@@ -66,6 +66,15 @@ it('shows a waterbody in a wider view than a town at the same position', () => {
   expect(getState().camera.zoom).toBeLessThan(townZoom);
 });
 
+it('removes the search result when a gesture starts', () => {
+  const { getState } = createTestStore();
+  getState().showSearchResult(SEATTLE);
+
+  getState().startGesture();
+
+  expect(getState().searchResult).toBeNull();
+});
+
 it('keeps a requested view when the position arrives later', async () => {
   const { getState } = createTestStore({ permission: 'granted' });
 

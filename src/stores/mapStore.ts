@@ -14,7 +14,7 @@ import { STATION_TYPES, type Station, type StationType } from '@/domain/station'
 import type { CatalogStore } from './catalogStore';
 import type { DeviceLocation, LocationStore } from './locationStore';
 
-export interface MapState {
+interface MapState {
   /** The last view that the app requested. Each request is a new object; gestures change nothing. */
   camera: MapCamera;
   /** True at first and after `locateUser`, until the user touches the map or asks for a view. */
@@ -23,7 +23,8 @@ export interface MapState {
   /** Several stations when they share a position. */
   selectedStations: Station[];
   searchResult: MapLabel | null;
-  stopFollowingUser: () => void;
+  /** Stops following the user and removes the search result, which can cover a station. */
+  startGesture: () => void;
   toggleType: (type: StationType) => void;
   selectStations: (stationIds: string[]) => void;
   showStation: (station: Station) => void;
@@ -67,7 +68,7 @@ export function createMapStore({ catalog, location }: MapContext): MapStore {
       selectedStations: [],
       searchResult: null,
 
-      stopFollowingUser: () => set({ isFollowingUser: false }),
+      startGesture: () => set({ isFollowingUser: false, searchResult: null }),
 
       toggleType(type) {
         const { visibleTypes, selectedStations } = get();

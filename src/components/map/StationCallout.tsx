@@ -6,10 +6,12 @@ import { StationTypeBadge } from '@/components/station/StationTypeBadge';
 import { ListCard } from '@/components/ui/Card';
 import { FadeInView } from '@/components/ui/FadeInView';
 import { LinkRow } from '@/components/ui/LinkRow';
+import { useTheme } from '@/contexts/ThemeProvider';
 import type { CalloutLayout } from '@/domain/map/calloutLayout';
 import { getDefaultVariant, type Station } from '@/domain/station';
 import { useFavoriteVariant } from '@/hooks/useFavoriteVariant';
 import { useUpcomingPredictions } from '@/hooks/useUpcomingPredictions';
+import { withOpacity } from '@/theme/palettes';
 
 function CalloutRow({ station }: { station: Station }) {
   const navigation = useNavigation();
@@ -33,6 +35,7 @@ interface StationCalloutProps {
 /** One row for each station at the selected position. */
 export function StationCallout({ stations, layout }: StationCalloutProps) {
   const { maxHeight, arrowX, ...position } = layout;
+  const { colors } = useTheme();
   const isAbove = position.top === undefined;
   return (
     <View role="group" aria-label="Selected stations" className="absolute" style={position}>
@@ -41,7 +44,7 @@ export function StationCallout({ stations, layout }: StationCalloutProps) {
           bounces={false}
           showsVerticalScrollIndicator={false}
           className="rounded-card"
-          style={{ maxHeight }}
+          style={{ maxHeight, boxShadow: `0 4px 16px ${withOpacity(colors.scrim, 0.25)}` }}
         >
           <ListCard>
             {stations.map((station) => (

@@ -51,7 +51,7 @@ export function useMapConnection(store: MapStore) {
       case 'anchorChange':
         return setAnchor(message.anchor);
       case 'touchStart':
-        return store.getState().stopFollowingUser();
+        return store.getState().startGesture();
       case 'press':
         return store.getState().selectStations(message.stationIds);
     }

@@ -1,7 +1,7 @@
 import type { Point } from './tiles';
 
 /** The map's size, and the heights that controls cover at its top and bottom, in points. */
-export interface MapFrame {
+interface MapFrame {
   width: number;
   height: number;
   topClearance: number;

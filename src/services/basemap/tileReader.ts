@@ -19,7 +19,7 @@ export interface TileReader {
   readTile(address: TileAddress): Promise<BasemapTile>;
 }
 
-export type ByteRangeReader = (range: ByteRange) => Promise<Uint8Array>;
+type ByteRangeReader = (range: ByteRange) => Promise<Uint8Array>;
 
 /** Reads the archive's index on the first request, and one image per request. */
 export function createTileReader(readRange: ByteRangeReader): TileReader {
