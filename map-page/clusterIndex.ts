@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 
 import type { Coordinates } from '@/domain/geo';
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, toMapLongitude } from '@/domain/map/camera';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, toMapLongitude } from '@/domain/map/extent';
 import type { MapBounds, MapStation } from '@/domain/map/messages';
 import { TILE_SIZE_PT } from '@/domain/map/tiles';
 

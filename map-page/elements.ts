@@ -1,7 +1,7 @@
 import { divIcon, latLng, marker, type LatLng, type Marker, type MarkerOptions } from 'leaflet';
 
 import type { Coordinates } from '@/domain/geo';
-import { toMapLongitude } from '@/domain/map/camera';
+import { toMapLongitude } from '@/domain/map/extent';
 
 const TOUCH_TARGET_SIZE_PT = 44;
 

@@ -2,7 +2,7 @@ import { mean } from 'd3-array';
 import type { LatLng, Map as LeafletMap, Marker } from 'leaflet';
 
 import type { Coordinates } from '@/domain/geo';
-import { toMapLongitude } from '@/domain/map/camera';
+import { toMapLongitude } from '@/domain/map/extent';
 import type { MapLabel, MapStation } from '@/domain/map/messages';
 
 import { sendMessage } from './bridge';

@@ -1,6 +1,6 @@
 import { map as createMap, type Map as LeafletMap } from 'leaflet';
 
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, UNITED_STATES_CAMERA } from '@/domain/map/camera';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, UNITED_STATES_CAMERA } from '@/domain/map/extent';
 import type { MapCamera } from '@/domain/map/messages';
 
 import { toLatLng } from './elements';

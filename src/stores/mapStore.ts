@@ -1,12 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Coordinates } from '@/domain/geo';
-import {
-  createAreaCamera,
-  createStationCamera,
-  createWaterbodyCamera,
-  UNITED_STATES_CAMERA,
-} from '@/domain/map/camera';
+import { createAreaCamera, createStationCamera, createWaterbodyCamera } from '@/domain/map/camera';
+import { UNITED_STATES_CAMERA } from '@/domain/map/extent';
 import type { MapCamera, MapLabel } from '@/domain/map/messages';
 import type { PlaceSearchResult } from '@/domain/search/placeSearch';
 import { STATION_TYPES, type Station, type StationType } from '@/domain/station';

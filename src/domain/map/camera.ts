@@ -1,9 +1,6 @@
 import { findNearest, type Coordinates } from '../geo';
 import type { MapCamera } from './messages';
 
-export const MIN_MAP_ZOOM = 2;
-export const MAX_MAP_ZOOM = 13;
-
 const STATION_ZOOM = 12;
 const WATERBODY_ZOOM = 9;
 const INLAND_ZOOM = 6;
@@ -14,16 +11,6 @@ const AREA_ZOOMS = [
   { radiusNmi: 20, zoom: 9 },
   { radiusNmi: 40, zoom: 8 },
 ];
-
-export const UNITED_STATES_CAMERA: MapCamera = { center: { lat: 38, lon: -96 }, zoom: 3 };
-
-/**
- * Maps a longitude into (-360, 0]. The map shows this one span, whose edge is at Greenwich, so the
- * Aleutians and Guam lie west of Alaska with no break at the antimeridian.
- */
-export function toMapLongitude(lon: number): number {
-  return lon - 360 * Math.ceil(lon / 360);
-}
 
 export function createStationCamera({ lat, lon }: Coordinates): MapCamera {
   return { center: { lat, lon }, zoom: STATION_ZOOM };

@@ -1,4 +1,4 @@
-import { toMapLongitude } from './camera';
+import { toMapLongitude } from './extent';
 import type { MapBounds, MapLabel } from './messages';
 import { projectToTileGrid, TILE_SIZE_PT } from './tiles';
 
