@@ -5,6 +5,7 @@ import ICAL from 'ical.js';
 
 import { createFavoriteDocuments } from '../favoriteDocuments';
 import { openApp } from './openApp';
+import { replaceSelectedValue } from './replaceSelectedValue';
 import { restartPreview } from './restartPreview';
 
 const PLANNER_PATH = '/station/9449880/planner';
@@ -40,8 +41,7 @@ test('a minus tide opens on the chart, and Back returns to the results', async (
 
 test('a typed height gets its sign from a button and survives a restart', async ({ page }) => {
   await openApp(page, PLANNER_PATH);
-  await page.getByRole('textbox').clear();
-  await page.keyboard.type('1,5', { delay: 50 });
+  await replaceSelectedValue(page, '1,5');
   await getButton(page, 'Change sign').click();
   await getButton(page, 'Done').click();
   await expect(getVisibleText(page, 'Tide below -1.5 ft MLLW')).toBeVisible();

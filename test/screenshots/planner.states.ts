@@ -1,3 +1,4 @@
+import { replaceSelectedValue } from '../e2e/replaceSelectedValue';
 import { restartPreview } from '../e2e/restartPreview';
 import { createFavoriteDocuments } from '../favoriteDocuments';
 
@@ -19,8 +20,7 @@ function createState(name, path, prepare, options = {}) {
 function createTypedState(name, typedText, expectedText) {
   return createState(name, PLANNER_PATH, async (page) => {
     await waitForText('results')(page);
-    await page.getByRole('textbox').clear();
-    await page.keyboard.type(typedText, { delay: 50 });
+    await replaceSelectedValue(page, typedText);
     await waitForText(expectedText)(page);
   });
 }
