@@ -12,7 +12,7 @@ interface Boundary {
   isStart: boolean;
 }
 
-export interface BoundaryErrors {
+interface BoundaryErrors {
   /** For each recorded crossing that the planner has, the distance to the planner's boundary. */
   errorsMinutes: number[];
   /** Boundaries that only one of the two has. */

@@ -20,7 +20,7 @@ import { useCurrentTime, useToday } from './useCurrentTime';
 import { useRangePredictions, type RangeState } from './useRangePredictions';
 import { useStationFormatter } from './useStationFormatter';
 
-export interface PlannerSearch {
+interface PlannerSearch {
   /** From the present minute to the end of the available predictions. */
   range: TimeRange;
   results: PlannerResult[];

@@ -13,7 +13,7 @@ interface RangeQuery extends StationVariant {
   includesCurve: boolean;
 }
 
-export interface RangePredictions {
+interface RangePredictions {
   status: 'loaded';
   timeline: Timeline;
   /** The requested dates, or the part of them that is cached. */

@@ -14,7 +14,7 @@ const plannerStateSchema = z.object({
 });
 type PlannerState = z.infer<typeof plannerStateSchema>;
 
-export interface PlannerStore extends StoreApi<PlannerState> {
+interface PlannerStore extends StoreApi<PlannerState> {
   saveQuery(stationVariant: StationVariant, query: PlannerQuery): void;
 }
 
