@@ -55,6 +55,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: '<rootDir>/test/globalSetup.js',
   projects: [
     {
       ...sharedConfig,

@@ -1,5 +1,10 @@
 import './setupProperties';
 
+import { readFileSync } from 'node:fs';
+
+// Under Jest, NativeWind registers no component and has no styles unless a test supplies them.
+import 'react-native-css-interop/dist/runtime/components';
+import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -23,5 +28,6 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 
+injectData(JSON.parse(readFileSync('dist/nativeStyles.json', 'utf8')));
 jest.useFakeTimers();
 setUpTests();
