@@ -58,13 +58,18 @@ module.exports = defineConfig([
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
+      // React Navigation's route types are declared by extending an interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
     },
   },
   {
-    files: ['*.js', 'dev/*.js', 'plugins/*.js'],
+    files: ['*.js', 'dev/*.js', 'plugins/*.js', 'test/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

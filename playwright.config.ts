@@ -8,7 +8,7 @@ const baseURL = `http://localhost:${METRO_PORT}`;
 export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  workers: '75%',
   fullyParallel: true,
   reporter: 'list',
   projects: [
@@ -23,8 +23,13 @@ export default defineConfig({
     timezoneId: 'America/New_York',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      // Subpixel text antialiasing would add colored fringes that a phone does not draw.
-      args: ['--disable-lcd-text'],
+      args: [
+        // Subpixel text antialiasing would add colored fringes that a phone does not draw.
+        '--disable-lcd-text',
+        // An out-of-process frame, such as the map's, ignores deviceScaleFactor.
+        '--disable-features=IsolateSandboxedIframes',
+        '--disable-site-isolation-trials',
+      ],
     },
   },
   webServer: {
