@@ -65,6 +65,8 @@ export async function loadModelFactory(): Promise<CreateModel> {
     const reference = getReference(record);
     const predictor = createPredictor(reference.harmonic_constituents, {
       nodeCorrections: 'schureman',
+      // The default drops one of a pair of shallow extremes, which leaves two lows in a row.
+      prominenceThreshold: 0,
       offset: getMeanValue(reference, datum),
     });
     return { record, predictor };

@@ -1,6 +1,7 @@
 import { max, mean, quantile, range, sum } from 'd3-array';
 
 import type { Comparison, PlannerQuery } from '@/domain/planner/query';
+import { getCurveEndMs } from '@/domain/predictions';
 import { MINUTE_MS } from '@/domain/time';
 import { getValueAt, type Timeline } from '@/domain/timeline';
 import { toStoredUnit } from '@/domain/units';
@@ -25,8 +26,7 @@ const SPEED_QUERIES = [0.3, 0.5, 0.75, 1, 1.5].map((speedKn) => createQuery('spe
 /** The app requests currents every 10 minutes; the recording is resampled to stand in for that. */
 function resampleToTenMinutes({ timeline: { events, curve } }: RecordedWeek): Timeline {
   const intervalMs = 10 * MINUTE_MS;
-  const endMs = curve.startMs + (curve.values.length - 1) * curve.intervalMs;
-  const values = range(curve.startMs, endMs, intervalMs).flatMap(
+  const values = range(curve.startMs, getCurveEndMs(curve), intervalMs).flatMap(
     (timeMs) => getValueAt({ events: [], curve }, timeMs) ?? [],
   );
   return { events, curve: { startMs: curve.startMs, intervalMs, values } };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import {
+  doesCurveCover,
   PREDICTION_WINDOW_DAYS,
-  type Curve,
   type PredictionEvent,
   type Predictions,
 } from './predictions';
@@ -67,10 +67,6 @@ function doEventsCover(timesMs: number[], range: TimeRange): boolean {
   // three days of padding by up to a day, so there the outermost event may be inside the range.
   const toleranceMs = gapsMs.some((gapMs) => gapMs > DIURNAL_EVENT_GAP_MS) ? DAY_MS : 0;
   return firstMs <= range.startMs + toleranceMs && lastMs >= range.endMs - toleranceMs;
-}
-
-function doesCurveCover({ startMs, intervalMs, values }: Curve, range: TimeRange): boolean {
-  return startMs <= range.startMs && startMs + (values.length - 1) * intervalMs >= range.endMs;
 }
 
 function isComplete({ range, events, curve }: CacheRecord): boolean {

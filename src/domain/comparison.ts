@@ -1,19 +1,7 @@
-import { getFavoriteVariant, type Favorite } from './favorites';
-import type { Station, StationVariant } from './station';
+import type { StationVariant } from './station';
 import { MINUTE_MS, type TimeRange } from './time';
 
 export const CURSOR_STEP_MINUTES = 15;
-
-/** In the user's order, without the favorites whose station has left the catalog. */
-export function listComparedStations(
-  favorites: Favorite[],
-  findStation: (id: string) => Station | undefined,
-): StationVariant[] {
-  return favorites.flatMap((favorite) => {
-    const station = findStation(favorite.stationId);
-    return station ? { station, variant: getFavoriteVariant(favorite, station) } : [];
-  });
-}
 
 /** The stations' zone where they share one and the user reads station time, else the device's. */
 export function getAxisTimeZone(

@@ -3,6 +3,7 @@ import {
   findNextEvent,
   findPreviousEvent,
   getValueAt,
+  isEstimated,
   type EventKind,
   type Timeline,
   type TimelineEvent,
@@ -12,6 +13,8 @@ export type Trend = 'rising' | 'falling' | 'flooding' | 'ebbing' | 'slack';
 
 export interface Conditions {
   value: number;
+  /** `value` is interpolated between events and is not from NOAA's curve. */
+  isEstimate: boolean;
   trend: Trend;
   /** Degrees true toward which a flood or ebb sets; otherwise null. */
   directionDeg: number | null;
@@ -56,15 +59,16 @@ export function getConditions(
   if (value === null) return null;
 
   const nextEvent = findNextEvent(timeline, timeMs);
+  const isEstimate = isEstimated(timeline, { startMs: timeMs, endMs: timeMs });
   if (stationType === 'tide') {
     const trend = getTideTrend(findPreviousEvent(timeline, timeMs), nextEvent);
-    return { value, trend, directionDeg: null, nextEvent };
+    return { value, isEstimate, trend, directionDeg: null, nextEvent };
   }
   if (Math.abs(value) < SLACK_SPEED_KN) {
-    return { value, trend: 'slack', directionDeg: null, nextEvent };
+    return { value, isEstimate, trend: 'slack', directionDeg: null, nextEvent };
   }
   // NOAA gives one mean direction for flood and one for ebb, so any event of that sign has it.
   const directionDeg = timeline.events.find((event) => event.value * value > 0)?.directionDeg;
   const trend = value > 0 ? 'flooding' : 'ebbing';
-  return { value, trend, directionDeg: directionDeg ?? null, nextEvent };
+  return { value, isEstimate, trend, directionDeg: directionDeg ?? null, nextEvent };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getDefaultVariant, listVariants, type Station } from './station';
+import { getDefaultVariant, listVariants, type Station, type StationVariant } from './station';
 
 export const MAX_FAVORITE_COUNT = 200;
 
@@ -53,4 +53,15 @@ export function toVariantFields(variant: string): Pick<Favorite, 'datum' | 'bin'
 export function getFavoriteVariant(favorite: Favorite, station: Station): string {
   const variant = favorite.datum ?? String(favorite.bin);
   return listVariants(station).includes(variant) ? variant : getDefaultVariant(station);
+}
+
+/** In the user's order, without the favorites whose station has left the catalog. */
+export function listFavoriteVariants(
+  favorites: Favorite[],
+  findStation: (id: string) => Station | undefined,
+): StationVariant[] {
+  return favorites.flatMap((favorite) => {
+    const station = findStation(favorite.stationId);
+    return station ? { station, variant: getFavoriteVariant(favorite, station) } : [];
+  });
 }

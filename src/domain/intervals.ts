@@ -1,3 +1,4 @@
+import { getCurveEndMs } from './predictions';
 import { containsTime, floorToMinute, MINUTE_MS, type TimeRange } from './time';
 import { isEstimated, sampleTimeline, type Sample, type Timeline } from './timeline';
 
@@ -12,7 +13,7 @@ function getCrossingTimeMs(from: Sample, to: Sample, value: number): number {
 }
 
 /** Null when less than a whole minute remains. */
-export function roundInward({ startMs, endMs }: TimeRange): TimeRange | null {
+function roundInward({ startMs, endMs }: TimeRange): TimeRange | null {
   const rounded = {
     startMs: Math.ceil(startMs / MINUTE_MS) * MINUTE_MS,
     endMs: floorToMinute(endMs),
@@ -54,10 +55,9 @@ export function findSlackInterval(timeline: Timeline, slackMs: number): TimeRang
   if (!curve || isEstimated(timeline, { startMs: slackMs, endMs: slackMs })) return null;
 
   const searchRadiusMs = 12 * 60 * MINUTE_MS;
-  const curveEndMs = curve.startMs + (curve.values.length - 1) * curve.intervalMs;
   const searchRange = {
     startMs: Math.max(curve.startMs, slackMs - searchRadiusMs),
-    endMs: Math.min(curveEndMs, slackMs + searchRadiusMs),
+    endMs: Math.min(getCurveEndMs(curve), slackMs + searchRadiusMs),
   };
   const interval = findMatchingIntervals(sampleTimeline(timeline, searchRange), {
     min: -SLACK_THRESHOLD_KN,

@@ -4,6 +4,7 @@ import {
   createDateRange,
   type CalendarDate,
   type DateRange,
+  type TimeRange,
 } from './time';
 
 export interface TideEvent {
@@ -35,6 +36,15 @@ export interface Curve {
   startMs: number;
   intervalMs: number;
   values: number[];
+}
+
+export function getCurveEndMs({ startMs, intervalMs, values }: Curve): number {
+  return startMs + (values.length - 1) * intervalMs;
+}
+
+/** True when the curve has samples at or beyond both ends of `range`. */
+export function doesCurveCover(curve: Curve, range: TimeRange): boolean {
+  return curve.startMs <= range.startMs && range.endMs <= getCurveEndMs(curve);
 }
 
 export interface Predictions {

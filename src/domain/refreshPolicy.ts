@@ -40,10 +40,14 @@ export function isStale(record: CacheRecord, nowMs: number): boolean {
 }
 
 /** 1, 5 and 30 minutes after consecutive failures, then every 30 minutes. */
+export function getBackoffMs(failureCount: number): number {
+  return ([1, 5][failureCount - 1] ?? 30) * MINUTE_MS;
+}
+
 export function getRetryTimeMs({ reason, failureCount, failedAtMs }: RefreshFailure): number {
   // This answer is not a fault, so only the daily refresh repeats the request.
   if (reason === 'weakAndVariable') return failedAtMs + DAY_MS;
-  return failedAtMs + ([1, 5][failureCount - 1] ?? 30) * MINUTE_MS;
+  return failedAtMs + getBackoffMs(failureCount);
 }
 
 export function isRefreshDue(

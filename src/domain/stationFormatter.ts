@@ -23,11 +23,13 @@ export interface StationFormatter {
   formatZonedTime(timeMs: number): string;
   /** "Low 1:28 PM PDT · -1.2 ft". Names the weekday of an event more than a day after `nowMs`. */
   formatEvent(event: TimelineEvent, nowMs: number): string;
+  /** "18 ft"; null for a datum and where the depth is unknown. */
+  formatBinDepth(variant: string): string | null;
   /** "MLLW", "18 ft deep", or "Bin 3" where the depth is unknown. */
   formatVariant(variant: string): string;
 }
 
-export type FormatSettings = Pick<Settings, 'heightUnit' | 'speedUnit' | 'clock12h'>;
+type FormatSettings = Pick<Settings, 'heightUnit' | 'speedUnit' | 'clock12h'>;
 
 export function createStationFormatter(
   station: Station,
@@ -53,10 +55,15 @@ export function createStationFormatter(
     return kind === 'slack' ? text : `${text} · ${formatValue(value)}`;
   }
 
+  function formatBinDepth(variant: string): string | null {
+    const depthFt = findBin({ station, variant })?.depthFt ?? null;
+    return depthFt === null ? null : formatDepth(depthFt, heightUnit);
+  }
+
   function formatVariant(variant: string): string {
     if (isTide) return variant;
-    const depthFt = findBin({ station, variant })?.depthFt ?? null;
-    return depthFt === null ? `Bin ${variant}` : `${formatDepth(depthFt, heightUnit)} deep`;
+    const depthText = formatBinDepth(variant);
+    return depthText === null ? `Bin ${variant}` : `${depthText} deep`;
   }
 
   return {
@@ -68,6 +75,7 @@ export function createStationFormatter(
     formatZone,
     formatZonedTime,
     formatEvent,
+    formatBinDepth,
     formatVariant,
   };
 }

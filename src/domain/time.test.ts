@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
 import fc from 'fast-check';
 
 import {
@@ -17,6 +19,7 @@ const timeZones = fc.constantFrom(
   'America/Adak',
   'America/Havana',
   'Pacific/Guam',
+  'Pacific/Kanton',
   'Pacific/Easter',
   'Pacific/Marquesas',
 );
@@ -37,6 +40,26 @@ describe('getDayRange', () => {
     ['2027-03-13', 'America/Havana', 24],
   ])('gives %s in %s a length of %i hours', (date, timeZone, expectedHours) => {
     expect(countHours(date, timeZone)).toBe(expectedHours);
+  });
+
+  it("keeps a zone's boundaries after the device leaves that zone", () => {
+    // A Jest worker cannot change its own zone.
+    const program = `
+      const { getDayRange } = require('./src/domain/time');
+      getDayRange('2026-08-19', 'America/Los_Angeles');
+      process.env.TZ = 'America/New_York';
+      console.log(new Date(getDayRange('2026-08-25', 'America/Los_Angeles').startMs).toISOString());`;
+    const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--eval', program], {
+      env: { ...process.env, TZ: 'America/Los_Angeles' },
+    });
+    expect(String(output).trim()).toBe('2026-08-25T07:00:00.000Z');
+  });
+
+  it.each([
+    ['Etc/GMT+12', '2027-01-11T12:00Z'],
+    ['Pacific/Kanton', '2027-01-10T11:00Z'],
+  ])('starts 2027-01-11 in the fixed-offset zone %s at %s', (timeZone, expectedTime) => {
+    expect(getDayRange('2027-01-11', timeZone).startMs).toBe(Date.parse(expectedTime));
   });
 
   it('contains every instant of its date', () => {

@@ -27,48 +27,56 @@ export interface DateRange {
   toDate: CalendarDate;
 }
 
-export interface WallClockTime {
+interface WallClockTime {
   date: CalendarDate;
   hour: number;
   minute: number;
   utcOffsetMinutes: number;
 }
 
-interface ZoneConverter {
+interface ZoneCache {
   formatter: Intl.DateTimeFormat;
-  toInstant: (localDateTime: string) => Date;
   dayStartsMs: Map<CalendarDate, number>;
 }
 
-const convertersByZone = new Map<string, ZoneConverter>();
+/** Catalog zones with a constant offset whose names some phones' time zone databases reject. */
+const FIXED_OFFSET_HOURS: Record<string, number> = {
+  'Etc/GMT+12': -12,
+  'Etc/GMT+11': -11,
+  'Pacific/Kanton': 13,
+};
+
+const cachesByZone = new Map<string, ZoneCache>();
 
 export function getSystemTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-function createZoneConverter(timeZone: string): ZoneConverter {
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
   // Hermes on iOS rejects some zone aliases that a device reports, so its own zone is implicit.
-  const isSystemZone = timeZone === getSystemTimeZone();
-  return {
-    formatter: new Intl.DateTimeFormat('en-US', {
-      timeZone: isSystemZone ? undefined : timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    }),
-    toInstant: (localDateTime) =>
-      isSystemZone ? parseISO(localDateTime) : fromZonedTime(localDateTime, timeZone),
-    dayStartsMs: new Map(),
-  };
+  const explicitZone = timeZone === getSystemTimeZone() ? undefined : timeZone;
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone: timeZone in FIXED_OFFSET_HOURS ? 'UTC' : explicitZone,
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
 }
 
-function getZoneConverter(timeZone: string): ZoneConverter {
-  const converter = convertersByZone.get(timeZone) ?? createZoneConverter(timeZone);
-  convertersByZone.set(timeZone, converter);
-  return converter;
+function getZoneCache(timeZone: string): ZoneCache {
+  const cache = cachesByZone.get(timeZone) ?? {
+    formatter: createFormatter(timeZone),
+    dayStartsMs: new Map(),
+  };
+  cachesByZone.set(timeZone, cache);
+  return cache;
+}
+
+function getFixedOffsetMs(timeZone: string): number {
+  return (FIXED_OFFSET_HOURS[timeZone] ?? 0) * HOUR_MS;
 }
 
 export function floorToMinute(timeMs: number): number {
@@ -77,7 +85,8 @@ export function floorToMinute(timeMs: number): number {
 
 /** Uses Intl because date-fns-tz is an hour late when the result is in the device's DST gap. */
 export function getWallClockTime(timeMs: number, timeZone: string): WallClockTime {
-  const digitGroups = getZoneConverter(timeZone).formatter.format(timeMs).match(/\d+/g) ?? [];
+  const text = getZoneCache(timeZone).formatter.format(timeMs + getFixedOffsetMs(timeZone));
+  const digitGroups = text.match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = digitGroups.map(Number);
   // Some engines print midnight as hour 24.
   const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
@@ -126,14 +135,26 @@ export function containsTime({ startMs, endMs }: TimeRange, timeMs: number): boo
   return startMs <= timeMs && timeMs < endMs;
 }
 
+function getMidnightMs(date: CalendarDate, timeZone: string): number {
+  const localDateTime = `${date}T00:00:00`;
+  if (timeZone in FIXED_OFFSET_HOURS)
+    return Date.parse(`${localDateTime}Z`) - getFixedOffsetMs(timeZone);
+  // The system's zone is read on each call, because it changes when the phone travels.
+  const midnight =
+    timeZone === getSystemTimeZone()
+      ? parseISO(localDateTime)
+      : fromZonedTime(localDateTime, timeZone);
+  return midnight.getTime();
+}
+
 function computeDayStartMs(date: CalendarDate, timeZone: string): number {
-  const midnightMs = getZoneConverter(timeZone).toInstant(`${date}T00:00:00`).getTime();
+  const midnightMs = getMidnightMs(date, timeZone);
   // Where DST starts at midnight (Cuba), 00:00 does not exist and resolves into the previous day.
   return getCalendarDate(midnightMs, timeZone) < date ? midnightMs + HOUR_MS : midnightMs;
 }
 
 function getDayStartMs(date: CalendarDate, timeZone: string): number {
-  const { dayStartsMs } = getZoneConverter(timeZone);
+  const { dayStartsMs } = getZoneCache(timeZone);
   const startMs = dayStartsMs.get(date) ?? computeDayStartMs(date, timeZone);
   dayStartsMs.set(date, startMs);
   return startMs;

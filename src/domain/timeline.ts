@@ -1,6 +1,6 @@
 import { bisector } from 'd3-array';
 
-import type { Curve, PredictionEvent, Predictions } from './predictions';
+import { doesCurveCover, type Curve, type PredictionEvent, type Predictions } from './predictions';
 import { MINUTE_MS, type TimeRange } from './time';
 
 /** `value` is meters above the datum, or knots with flood positive and ebb negative. */
@@ -71,9 +71,7 @@ export function findNextEvent({ events }: Timeline, timeMs: number): TimelineEve
 }
 
 function findCoveringCurve({ curve }: Timeline, range: TimeRange): Curve | null {
-  if (!curve) return null;
-  const lastSampleMs = curve.startMs + (curve.values.length - 1) * curve.intervalMs;
-  return curve.startMs <= range.startMs && range.endMs <= lastSampleMs ? curve : null;
+  return curve && doesCurveCover(curve, range) ? curve : null;
 }
 
 /** True when values in `range` are interpolated between events because NOAA's curve is absent. */
@@ -124,19 +122,19 @@ export function sampleTimeline(timeline: Timeline, range: TimeRange): Sample[] {
   const originMs = curve?.startMs ?? 0;
   const intervalMs = curve?.intervalMs ?? ESTIMATE_INTERVAL_MS;
   const eventTimesMs = listEvents(timeline, range).map((event) => event.timeMs);
-  const knotTimesMs = [...new Set([range.startMs, ...eventTimesMs, range.endMs])];
+  const breakpointsMs = [...new Set([range.startMs, ...eventTimesMs, range.endMs])];
 
   const samples: Sample[] = [];
-  knotTimesMs.forEach((knotMs, knotIndex) => {
-    const knotValue = getValueAt(timeline, knotMs);
-    if (knotValue === null) return;
-    samples.push({ timeMs: knotMs, value: knotValue });
+  breakpointsMs.forEach((breakpointMs, breakpointIndex) => {
+    const breakpointValue = getValueAt(timeline, breakpointMs);
+    if (breakpointValue === null) return;
+    samples.push({ timeMs: breakpointMs, value: breakpointValue });
 
-    const nextKnotMs = knotTimesMs[knotIndex + 1] ?? knotMs;
-    const previousEvent = findPreviousEvent(timeline, knotMs);
-    const nextEvent = findNextEvent(timeline, knotMs);
-    const firstIndex = Math.floor((knotMs - originMs) / intervalMs) + 1;
-    const endIndex = Math.ceil((nextKnotMs - originMs) / intervalMs);
+    const nextBreakpointMs = breakpointsMs[breakpointIndex + 1] ?? breakpointMs;
+    const previousEvent = findPreviousEvent(timeline, breakpointMs);
+    const nextEvent = findNextEvent(timeline, breakpointMs);
+    const firstIndex = Math.floor((breakpointMs - originMs) / intervalMs) + 1;
+    const endIndex = Math.ceil((nextBreakpointMs - originMs) / intervalMs);
     for (let index = firstIndex; index < endIndex; index += 1) {
       if (curve) {
         samples.push(getCurveSample(curve, index));

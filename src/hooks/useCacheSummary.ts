@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/contexts/DependencyProvider';
 import { summarizeCache, type CacheSummary } from '@/domain/cacheSummary';
-import { getFavoriteVariant } from '@/domain/favorites';
+import { listFavoriteVariants } from '@/domain/favorites';
 
 import { useCurrentTime, useDeviceTimeZone } from './useCurrentTime';
 import { useSetting } from './useSettings';
@@ -16,10 +16,7 @@ export function useCacheSummary(): CacheSummary & { favoriteCount: number } {
   const deviceTimeZone = useDeviceTimeZone();
   const timeZone = useSetting('useStationTz') ? null : deviceTimeZone;
 
-  const favoriteVariants = favorites.flatMap((favorite) => {
-    const station = findStation(favorite.stationId);
-    return station ? [{ station, variant: getFavoriteVariant(favorite, station) }] : [];
-  });
+  const favoriteVariants = listFavoriteVariants(favorites, findStation);
   return {
     ...summarizeCache(favoriteVariants, stationCaches, { nowMs, timeZone }),
     favoriteCount: favorites.length,

@@ -5,16 +5,14 @@ import { getCachedDateRange } from '@/domain/cacheStatus';
 import type { Predictions } from '@/domain/predictions';
 import type { StationVariant } from '@/domain/station';
 import { findRecord } from '@/domain/stationCache';
-import type { DateRange, TimeRange } from '@/domain/time';
+import type { DateRange } from '@/domain/time';
 
 import { useDisplayTimeZone } from './useDisplayTimeZone';
 import { useStationCache } from './useStationCache';
 
 interface CachedPredictions {
   predictions: Predictions;
-  /** The span that is completely stored. Padding events lie outside it. */
-  range: TimeRange;
-  /** The dates that the badge promises, in the display time zone. */
+  /** The dates that are completely stored. Padding events lie outside them. */
   dateRange: DateRange;
   fetchedAt: string;
 }
@@ -25,18 +23,20 @@ interface CachedPredictionsResult {
   cached: CachedPredictions | null;
 }
 
-export function useCachedPredictions({
-  station,
-  variant,
-}: StationVariant): CachedPredictionsResult {
+/** `dateTimeZone` is the zone of the returned dates. It defaults to the display time zone. */
+export function useCachedPredictions(
+  { station, variant }: StationVariant,
+  dateTimeZone?: string,
+): CachedPredictionsResult {
   const stationCache = useStationCache(station.id);
-  const timeZone = useDisplayTimeZone(station);
+  const displayTimeZone = useDisplayTimeZone(station);
+  const timeZone = dateTimeZone ?? displayTimeZone;
   const record = findRecord(stationCache, variant);
   const cached = useMemo(() => {
     if (!record) return null;
     const { range, fetchedAt } = record;
     const dateRange = getCachedDateRange(range, timeZone);
-    return { predictions: toPredictions(record), range, dateRange, fetchedAt };
+    return { predictions: toPredictions(record), dateRange, fetchedAt };
   }, [record, timeZone]);
   const isLoading = !stationCache.isLoaded && stationCache.keyedVariants.includes(variant);
   return { isLoading, cached };

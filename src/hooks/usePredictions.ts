@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryState } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useDependencies } from '@/contexts/DependencyProvider';
+import { getBackoffMs } from '@/domain/refreshPolicy';
 import { hasPublishedCurve, isWeakAndVariable, type StationVariant } from '@/domain/station';
 import { containsDate, getCoveringRange, type DateRange } from '@/domain/time';
 import { createTimeline, type Timeline } from '@/domain/timeline';
@@ -17,10 +18,12 @@ import { useCachedPredictions } from './useCachedPredictions';
 import { useDeviceTimeZone } from './useCurrentTime';
 
 interface PredictionQuery extends StationVariant {
-  /** The dates to request, in the display time zone. */
+  /** The dates to request. */
   dateRange: DateRange;
   /** No request is sent when the offline cache holds these dates. Defaults to `dateRange`. */
   requiredDateRange?: DateRange;
+  /** The zone of the dates: the station's or the device's. Defaults to the display time zone. */
+  timeZone?: string;
   includesCurve: boolean;
   priority: RequestPriority;
 }
@@ -44,19 +47,35 @@ export interface PredictionResult {
   retry: () => void;
 }
 
+function getErrorKind(error: Error | null): PredictionErrorKind {
+  return error instanceof PredictionError ? error.kind : 'service';
+}
+
+/** After a fault of the service, rows back off as favorites do, however often they are shown. */
+function isRowRetryDue({
+  state,
+}: {
+  state: Pick<QueryState, 'error' | 'errorUpdateCount' | 'errorUpdatedAt'>;
+}): boolean {
+  // React Query takes errorUpdatedAt from Date.now.
+  const retryTimeMs = state.errorUpdatedAt + getBackoffMs(state.errorUpdateCount);
+  return getErrorKind(state.error) === 'offline' || Date.now() >= retryTimeMs;
+}
+
 /** Reads the offline cache, or else sends one request for events and at most one for the curve. */
 export function usePredictions({
   station,
   variant,
   dateRange,
   requiredDateRange = dateRange,
+  timeZone,
   includesCurve,
   priority,
 }: PredictionQuery): PredictionResult {
   const { predictionSource, networkMonitor, clock } = useDependencies();
   const deviceTimeZone = useDeviceTimeZone();
   const isFocused = useIsFocused();
-  const cache = useCachedPredictions({ station, variant });
+  const cache = useCachedPredictions({ station, variant }, timeZone);
   const cached =
     cache.cached &&
     containsDate(cache.cached.dateRange, requiredDateRange.fromDate) &&
@@ -70,7 +89,7 @@ export function usePredictions({
   const range = getCoveringRange(dateRange, [station.timeZone, deviceTimeZone]);
 
   // A row on a hidden screen sends no request, and cancels one that is still queued.
-  const subscribed = priority !== 'row' || isFocused;
+  const rowOptions = priority === 'row' && { subscribed: isFocused, retryOnMount: isRowRetryDue };
 
   function createRequest(signal: AbortSignal): PredictionRequest {
     if (!networkMonitor.isOnline()) {
@@ -86,13 +105,13 @@ export function usePredictions({
       fetchedAtMs: clock.getTimeMs(),
     }),
     enabled: needsEvents,
-    subscribed,
+    ...rowOptions,
   });
   const curveQuery = useQuery({
     queryKey: ['curve', station.id, variant, range],
     queryFn: async ({ signal }) => predictionSource.fetchCurve(createRequest(signal)),
     enabled: needsCurve,
-    subscribed,
+    ...rowOptions,
   });
 
   const events = cached ? cached.predictions.events : eventsQuery.data?.events;
@@ -117,10 +136,7 @@ export function usePredictions({
     }
     const { error } = eventsQuery;
     if (!error || cache.isLoading) return { status: 'loading' };
-    return {
-      status: 'failed',
-      errorKind: error instanceof PredictionError ? error.kind : 'service',
-    };
+    return { status: 'failed', errorKind: getErrorKind(error) };
   }
 
   function retry(): void {

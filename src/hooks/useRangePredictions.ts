@@ -19,7 +19,7 @@ interface RangePredictions {
   /** The requested dates, or the part of them that is cached. */
   dateRange: DateRange;
   /** Why only the cached dates are available. Null when every requested date is. */
-  errorKind: PredictionErrorKind | null;
+  limitReason: PredictionErrorKind | 'loading' | null;
 }
 
 export type RangeState =
@@ -31,24 +31,33 @@ function intersectDateRanges(first: DateRange, second: DateRange): DateRange | n
   return fromDate <= toDate ? { fromDate, toDate } : null;
 }
 
-/** Loads more dates than a favorite caches, and falls back to the cached ones on a failure. */
+/** Loads more dates than a favorite caches, and returns the cached ones until then or on a failure. */
 export function useRangePredictions(query: RangeQuery): { state: RangeState; retry: () => void } {
   const { state, retry } = usePredictions({ ...query, priority: 'screen' });
   const { cached } = useCachedPredictions(query);
   const cachedTimeline = useMemo(() => cached && createTimeline(cached.predictions), [cached]);
 
-  function getState(): RangeState {
-    if (state.status === 'loading') return state;
-    if (state.status === 'loaded') {
-      // Estimates from the events would be replaced by other times when the curve arrives.
-      if (state.isCurvePending) return { status: 'loading' };
-      const { timeline } = state;
-      return { status: 'loaded', timeline, dateRange: query.dateRange, errorKind: null };
-    }
+  function getCachedState(limitReason: RangePredictions['limitReason']): RangePredictions | null {
     const dateRange = cached && intersectDateRanges(cached.dateRange, query.dateRange);
-    return cachedTimeline && dateRange
-      ? { status: 'loaded', timeline: cachedTimeline, dateRange, errorKind: state.errorKind }
-      : state;
+    return (
+      cachedTimeline &&
+      dateRange && { status: 'loaded', timeline: cachedTimeline, dateRange, limitReason }
+    );
+  }
+
+  function getState(): RangeState {
+    if (state.status === 'failed') return getCachedState(state.errorKind) ?? state;
+    // Estimates from the events would be replaced by other times when the curve arrives.
+    if (state.status === 'loading' || state.isCurvePending) {
+      return getCachedState('loading') ?? { status: 'loading' };
+    }
+    const { timeline } = state;
+    // NOAA's cached curve is preferred to estimates when only the request for the curve failed.
+    const hasLostCurve = query.includesCurve && !timeline.curve && cachedTimeline?.curve;
+    const cachedState = hasLostCurve ? getCachedState('service') : null;
+    return (
+      cachedState ?? { status: 'loaded', timeline, dateRange: query.dateRange, limitReason: null }
+    );
   }
 
   return { state: getState(), retry };

@@ -14,7 +14,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PageScrollView } from '@/components/ui/PageScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { useStores } from '@/contexts/DependencyProvider';
-import { getAxisTimeZone, listComparedStations } from '@/domain/comparison';
+import { getAxisTimeZone } from '@/domain/comparison';
+import { listFavoriteVariants } from '@/domain/favorites';
 import type { StationVariant } from '@/domain/station';
 import { getDayRange, HOUR_MS, type CalendarDate } from '@/domain/time';
 import { formatZoneName } from '@/domain/timeZoneNames';
@@ -49,7 +50,11 @@ function Comparison({ stationVariants }: { stationVariants: StationVariant[] }) 
   return (
     <Screen title={TITLE} subtitle={`Times in ${formatZoneName(middayMs, timeZone)}`} hasBackButton>
       <View className="gap-2 px-4">
-        <DateSelector date={date} today={today} onChange={setSelectedDate} />
+        <DateSelector
+          date={date}
+          today={today}
+          onChange={(nextDate) => setSelectedDate(nextDate === today ? null : nextDate)}
+        />
         <CursorControl cursorStore={cursorStore} dayRange={dayRange} timeZone={timeZone} />
       </View>
       <View onLayout={onLayout} className="mx-[17px]">
@@ -60,7 +65,7 @@ function Comparison({ stationVariants }: { stationVariants: StationVariant[] }) 
         keyExtractor={({ station }) => station.id}
         renderItem={({ item }) => (
           <ComparisonRow
-            {...item}
+            station={item.station}
             date={date}
             axisTimeZone={timeZone}
             chartWidth={width}
@@ -77,7 +82,7 @@ export function CompareFavoritesScreen({ navigation }: RootScreenProps<'CompareF
   const favorites = useStore(stores.favorites, (state) => state.favorites);
   const { findStation } = useStore(stores.catalog);
   const stationVariants = useMemo(
-    () => listComparedStations(favorites, findStation),
+    () => listFavoriteVariants(favorites, findStation),
     [favorites, findStation],
   );
   if (stationVariants.length > 0) return <Comparison stationVariants={stationVariants} />;

@@ -25,7 +25,7 @@ function StationPlanner({ link }: { link: StationLink }) {
   const planner = usePlanner(stationVariant);
   const { state, retry, query, changeQuery, search } = planner;
   const coverageText =
-    state.status === 'loaded' && state.errorKind !== null
+    state.status === 'loaded' && state.limitReason !== null
       ? formatCount(listDates(state.dateRange).length, 'saved day')
       : `next ${PLANNER_DAY_COUNT} days`;
 

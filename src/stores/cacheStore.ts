@@ -54,7 +54,7 @@ export async function loadCacheStore(context: CacheContext): Promise<CacheStore>
   const store = createStore<CacheState>((set) => ({
     stationCaches: cache.store.getState(),
     manualRefreshes: [],
-    startRefreshing: refresher.start,
+    startRefreshing: refresher.startRefreshing,
     loadRecords: cache.loadRecords,
     refreshAll: () => (activeRun ??= runManualRefresh().finally(() => (activeRun = null))),
     clearManualRefreshes: () => set({ manualRefreshes: [] }),

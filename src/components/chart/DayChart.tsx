@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import Svg, { Circle, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeProvider';
 import { listDaylightRanges } from '@/domain/astronomy';
@@ -19,6 +19,7 @@ import { CurvePath } from './CurvePath';
 import { DaylightShading } from './DaylightShading';
 import { TimeAxis } from './TimeAxis';
 import { TimeMarker } from './TimeMarker';
+import { ZeroLine } from './ZeroLine';
 
 const PLOT_HEIGHT = 156;
 const PADDING_Y = 28;
@@ -71,14 +72,7 @@ export const DayChart = memo(function DayChart(props: DayChartProps) {
                 stroke={colors.slack}
               />
             )}
-            <Line
-              testID="chart-zero-line"
-              x2={width}
-              y1={y(0)}
-              y2={y(0)}
-              stroke={colors.textSecondary}
-              strokeDasharray={[2, 4]}
-            />
+            <ZeroLine scales={scales} />
             <CurvePath
               samples={samples}
               scales={scales}

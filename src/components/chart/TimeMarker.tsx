@@ -1,11 +1,10 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { StationType } from '@/domain/station';
 import { containsTime, type TimeRange } from '@/domain/time';
 import { getValueAt, type Timeline } from '@/domain/timeline';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useCursorTime } from '@/hooks/useCursorTime';
 
 import type { ChartScales } from './chartScales';
 import type { CursorStore } from './cursorStore';
@@ -20,8 +19,7 @@ interface TimeMarkerProps {
 
 /** Overlays a chart with a line and a dot at the cursor, or at the present time without one. */
 export function TimeMarker({ cursorStore, timeline, stationType, range, scales }: TimeMarkerProps) {
-  const nowMs = useCurrentTime();
-  const timeMs = useStore(cursorStore, (cursor) => cursor.timeMs) ?? nowMs;
+  const timeMs = useCursorTime(cursorStore);
   const value = getValueAt(timeline, timeMs);
   if (value === null || !containsTime(range, timeMs)) return null;
 

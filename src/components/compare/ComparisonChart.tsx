@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
 import { ExtremeLabels } from '@/components/chart/ChartLabels';
 import { createChartScales } from '@/components/chart/chartScales';
@@ -8,6 +8,7 @@ import type { CursorStore } from '@/components/chart/cursorStore';
 import { CurvePath } from '@/components/chart/CurvePath';
 import { DaylightShading } from '@/components/chart/DaylightShading';
 import { TimeMarker } from '@/components/chart/TimeMarker';
+import { ZeroLine } from '@/components/chart/ZeroLine';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeProvider';
 import { listDaylightRanges } from '@/domain/astronomy';
@@ -51,13 +52,7 @@ export function ComparisonChart(props: ComparisonChartProps) {
         <View className="select-none overflow-hidden">
           <Svg width={width} height={CHART_HEIGHT}>
             <DaylightShading daylightRanges={listDaylightRanges(station, range)} scales={scales} />
-            <Line
-              x2={width}
-              y1={y(0)}
-              y2={y(0)}
-              stroke={colors.textSecondary}
-              strokeDasharray={[2, 4]}
-            />
+            <ZeroLine scales={scales} />
             <CurvePath
               samples={samples}
               scales={scales}

@@ -2,35 +2,28 @@ import { useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { CursorStore } from '@/components/chart/cursorStore';
+import { getErrorContent } from '@/components/station/PredictionErrorState';
 import { StationTypeBadge } from '@/components/station/StationTypeBadge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { getPredictionWindow } from '@/domain/predictions';
-import type { StationVariant } from '@/domain/station';
+import type { Station } from '@/domain/station';
 import { createDateRange, getDayRange, type CalendarDate } from '@/domain/time';
 import { isEstimated } from '@/domain/timeline';
 import { useToday } from '@/hooks/useCurrentTime';
 import { useDisplayTimeZone } from '@/hooks/useDisplayTimeZone';
 import { useOpenStationDay } from '@/hooks/useOpenStationDay';
 import { usePredictions } from '@/hooks/usePredictions';
+import { useRowVariant } from '@/hooks/useRowVariant';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
-import type { PredictionErrorKind } from '@/services/predictionSource';
 
 import { CHART_HEIGHT, ComparisonChart } from './ComparisonChart';
 import { CursorReading } from './CursorReading';
 
-const ERROR_TEXTS: Record<PredictionErrorKind, string> = {
-  offline: 'Predictions unavailable offline',
-  timeout: 'Service error, retry',
-  throttled: 'Service error, retry',
-  service: 'Service error, retry',
-  noData: 'No predictions for this date/option',
-  weakAndVariable: 'Currents here are weak and variable',
-};
-
-interface ComparisonRowProps extends StationVariant {
+interface ComparisonRowProps {
+  station: Station;
   date: CalendarDate;
   axisTimeZone: string;
   chartWidth: number;
@@ -39,7 +32,8 @@ interface ComparisonRowProps extends StationVariant {
 
 /** Loads its own predictions, so only the rows on screen read the cache or send requests. */
 export function ComparisonRow(props: ComparisonRowProps) {
-  const { station, variant, date, axisTimeZone, chartWidth, cursorStore } = props;
+  const { station, date, axisTimeZone, chartWidth, cursorStore } = props;
+  const variant = useRowVariant(station);
   const openStationDay = useOpenStationDay({ station, variant });
   const axisStation = useMemo(
     () => ({ ...station, timeZone: axisTimeZone }),
@@ -52,6 +46,7 @@ export function ComparisonRow(props: ComparisonRowProps) {
     // The station screen's window, so that a step to the next date sends no request.
     dateRange: getPredictionWindow(date, useToday(useDisplayTimeZone(station))),
     requiredDateRange: createDateRange(date, 1),
+    timeZone: axisTimeZone,
     includesCurve: true,
     priority: 'row',
   });
@@ -105,7 +100,7 @@ export function ComparisonRow(props: ComparisonRowProps) {
       {state.status === 'failed' && (
         <View className="min-h-11 flex-row items-center border-t border-border pl-3.5">
           <Text color="textSecondary" className="flex-1 py-2">
-            {ERROR_TEXTS[state.errorKind]}
+            {getErrorContent(state.errorKind, true).title}
           </Text>
           {state.errorKind !== 'weakAndVariable' && (
             <Button

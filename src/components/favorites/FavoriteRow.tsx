@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { impactAsync } from 'expo-haptics';
 import { memo, useState } from 'react';
 import { AccessibilityInfo, View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -12,7 +11,9 @@ import { useStores } from '@/contexts/DependencyProvider';
 import { getFavoriteVariant, type Favorite } from '@/domain/favorites';
 import type { Station } from '@/domain/station';
 import { useFavoriteActions } from '@/hooks/useFavoriteActions';
+import { useRowVariant } from '@/hooks/useRowVariant';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
+import { playLongPressHaptic } from '@/services/haptics';
 
 import { CacheStatusLine } from './CacheStatusLine';
 
@@ -52,7 +53,7 @@ export const FavoriteRow = memo(function FavoriteRow({
   const { formatVariant } = useStationFormatter(station);
   const startDrag = useReorderableDrag();
   const [isSwiping, setIsSwiping] = useState(false);
-  const variant = getFavoriteVariant(favorite, station);
+  const variant = useRowVariant(station);
 
   const accessibilityActions = [
     ...(favorite.position > 0 ? [{ name: 'moveUp', label: 'Move up' }] : []),
@@ -79,7 +80,7 @@ export const FavoriteRow = memo(function FavoriteRow({
 
   function handleLongPress(): void {
     if (isSwiping) return;
-    void impactAsync();
+    playLongPressHaptic();
     startDrag();
   }
 
@@ -98,7 +99,13 @@ export const FavoriteRow = memo(function FavoriteRow({
         variant={variant}
         subtitle={`${formatVariant(variant)} · ${station.waterbodyName ?? station.id}`}
         trailing={<Icon name="drag-horizontal-variant" color="textSecondary" />}
-        footer={<CacheStatusLine station={station} variant={variant} alwaysShowsBadge />}
+        footer={
+          <CacheStatusLine
+            station={station}
+            variant={getFavoriteVariant(favorite, station)}
+            alwaysShowsBadge
+          />
+        }
         onPress={handlePress}
         onLongPress={handleLongPress}
         delayLongPress={DRAG_DELAY_MS}

@@ -6,6 +6,7 @@ import { StationCard } from '@/components/station/StationCard';
 import { Icon } from '@/components/ui/Icon';
 import { getDefaultVariant, type Station } from '@/domain/station';
 import { useFavoriteVariant } from '@/hooks/useFavoriteVariant';
+import { useRowVariant } from '@/hooks/useRowVariant';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
 
 export interface HomeStationRowProps {
@@ -14,19 +15,17 @@ export interface HomeStationRowProps {
   detail: string;
 }
 
-/** A favorite shows its saved datum or bin, which is the one in the offline cache. */
 export const HomeStationRow = memo(function HomeStationRow({
   station,
   detail,
 }: HomeStationRowProps) {
   const navigation = useNavigation();
   const { formatVariant } = useStationFormatter(station);
-  const favoriteVariant = useFavoriteVariant(station);
-  const defaultVariant = getDefaultVariant(station);
-  const variant = favoriteVariant ?? defaultVariant;
+  const isFavorite = useFavoriteVariant(station) !== null;
+  const variant = useRowVariant(station);
   const subtitleParts = [
     detail,
-    variant !== defaultVariant && formatVariant(variant),
+    variant !== getDefaultVariant(station) && formatVariant(variant),
     station.waterbodyName,
   ];
 
@@ -36,8 +35,8 @@ export const HomeStationRow = memo(function HomeStationRow({
       variant={variant}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       trailing={
-        favoriteVariant !== null && (
-          <View role="img" aria-label="Favorite">
+        isFavorite && (
+          <View collapsable={false} role="img" aria-label="Favorite">
             <Icon name="star" size={18} color="warning" />
           </View>
         )

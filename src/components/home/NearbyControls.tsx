@@ -57,12 +57,13 @@ export function NearbyControls({
     <View className="-mb-1 gap-1.5">
       {searchOrigin && <SearchOriginBanner name={searchOrigin.name} />}
       {hasTypeFilter && (
-        <View role="radiogroup" aria-label="Station type" className="flex-row flex-wrap gap-x-2">
+        <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
           {TYPE_OPTIONS.map(({ value, label }) => (
             <Chip
               key={label}
               role="radio"
               label={label}
+              accessibilityLabel={`Station type: ${label}`}
               isSelected={value === stationType}
               onPress={() => onChangeStationType(value)}
             />

@@ -9,18 +9,21 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { useTheme } from '@/contexts/ThemeProvider';
 import type { CalloutLayout } from '@/domain/map/calloutLayout';
 import { getDefaultVariant, type Station } from '@/domain/station';
-import { useFavoriteVariant } from '@/hooks/useFavoriteVariant';
+import { useRowVariant } from '@/hooks/useRowVariant';
+import { useStationFormatter } from '@/hooks/useStationFormatter';
 import { useUpcomingPredictions } from '@/hooks/useUpcomingPredictions';
 import { withOpacity } from '@/theme/palettes';
 
 function CalloutRow({ station }: { station: Station }) {
   const navigation = useNavigation();
-  const variant = useFavoriteVariant(station) ?? getDefaultVariant(station);
+  const variant = useRowVariant(station);
+  const { formatVariant } = useStationFormatter(station);
   const { state, nextEventText } = useUpcomingPredictions({ station, variant });
+  const variantText = variant === getDefaultVariant(station) ? '' : ` · ${formatVariant(variant)}`;
   return (
     <LinkRow
       title={station.name}
-      subtitle={state.status === 'loading' ? 'Loading…' : nextEventText}
+      subtitle={state.status === 'loading' ? 'Loading…' : `${nextEventText}${variantText}`}
       leading={<StationTypeBadge type={station.type} />}
       onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}
     />

@@ -7,13 +7,14 @@ interface CachedRangeNoticeProps {
   onRetry: () => void;
 }
 
-/** Names the dates that remain when a request failed and a favorite's cache stands in. */
+/** Names the cached dates when a failed request leaves only those. */
 export function CachedRangeNotice({ state, onRetry }: CachedRangeNoticeProps) {
-  if (state.status !== 'loaded' || state.errorKind === null) return null;
+  if (state.status !== 'loaded' || state.limitReason === null || state.limitReason === 'loading')
+    return null;
   const { fromDate, toDate } = state.dateRange;
   return (
     <NoticeCard
-      title={state.errorKind === 'offline' ? 'You’re offline' : 'NOAA isn’t answering'}
+      title={state.limitReason === 'offline' ? 'You’re offline' : 'NOAA isn’t answering'}
       description={`Saved days only, ${formatDate(fromDate, 'monthDay')} – ${formatDate(toDate, 'monthDay')}`}
       action={{ label: 'Retry', onPress: onRetry }}
     />

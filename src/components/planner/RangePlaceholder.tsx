@@ -13,7 +13,7 @@ interface RangePlaceholderProps {
   onRetry: () => void;
 }
 
-/** Takes the place of a list of dated rows while its predictions load, or when they fail. */
+/** Replaces a list of dated rows while its predictions load, or when they fail. */
 export function RangePlaceholder({ station, state, onRetry }: RangePlaceholderProps) {
   const isFavorite = useFavoriteVariant(station) !== null;
   if (state.status === 'failed') {

@@ -44,9 +44,18 @@ const FAVORITE_OFFLINE_CONTENT: EmptyStateProps = {
     'This is not among the predictions saved for this favorite. It loads when you are back online.',
 };
 
+/** A favorite gets no hint to favorite it. */
+export function getErrorContent(
+  errorKind: PredictionErrorKind,
+  isFavorite: boolean,
+): EmptyStateProps {
+  return errorKind === 'offline' && isFavorite
+    ? FAVORITE_OFFLINE_CONTENT
+    : ERROR_CONTENT[errorKind];
+}
+
 interface PredictionErrorStateProps {
   errorKind: PredictionErrorKind;
-  /** A favorite gets no hint to favorite it. */
   isFavorite: boolean;
   onRetry: () => void;
   /** Secondary actions. */
@@ -59,11 +68,9 @@ export function PredictionErrorState({
   onRetry,
   children,
 }: PredictionErrorStateProps) {
-  const content =
-    errorKind === 'offline' && isFavorite ? FAVORITE_OFFLINE_CONTENT : ERROR_CONTENT[errorKind];
   const action = errorKind === 'weakAndVariable' ? undefined : { label: 'Retry', onPress: onRetry };
   return (
-    <EmptyState {...content} action={action}>
+    <EmptyState {...getErrorContent(errorKind, isFavorite)} action={action}>
       {children}
     </EmptyState>
   );

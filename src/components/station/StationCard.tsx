@@ -50,7 +50,11 @@ export function StationCard({
         {...interactionProps}
       >
         <View className="flex-row items-center gap-3">
-          <View role="img" aria-label={`${STATION_TYPE_LABELS[station.type]} station`}>
+          <View
+            collapsable={false}
+            role="img"
+            aria-label={`${STATION_TYPE_LABELS[station.type]} station`}
+          >
             <StationTypeBadge type={station.type} />
           </View>
           <View className="flex-1">
@@ -72,7 +76,8 @@ export function StationCard({
               {conditions && (
                 <Text variant="caption" color="textSecondary">
                   {TREND_LABELS[conditions.trend]}
-                  {conditions.trend !== 'slack' &&
+                  {!conditions.isEstimate &&
+                    conditions.trend !== 'slack' &&
                     ` · ${formatter.formatValue(conditions.value)} now`}
                 </Text>
               )}

@@ -29,7 +29,7 @@ const MAX_FONT_SCALE = 1.2;
 
 const EXTREME_NAMES = {
   tide: { max: 'highest', min: 'lowest' },
-  current: { max: 'max flood', min: 'max ebb' },
+  current: { max: 'strongest flood', min: 'strongest ebb' },
 };
 
 interface RangeBarProps {

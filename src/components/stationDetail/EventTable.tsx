@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { findSlackInterval, SLACK_THRESHOLD_KN } from '@/domain/intervals';
+import { formatThreshold } from '@/domain/planner/threshold';
 import { NO_EVENT_TEXTS } from '@/domain/share/dayText';
 import type { Station } from '@/domain/station';
 import { containsTime, getDayRange, type CalendarDate } from '@/domain/time';
@@ -35,7 +36,7 @@ export function EventTable({ station, date, timeline }: EventTableProps) {
     if (kind !== 'slack') return directionDeg === null ? null : formatTrueDirection(directionDeg);
     const interval = findSlackInterval(timeline, timeMs);
     if (!interval) return null;
-    return `${formatDuration(interval.endMs - interval.startMs)} < ${formatter.formatValue(SLACK_THRESHOLD_KN)}`;
+    return `${formatDuration(interval.endMs - interval.startMs)} < ${formatThreshold(SLACK_THRESHOLD_KN, formatter.unit)} ${formatter.unit}`;
   }
 
   if (events.length === 0) {

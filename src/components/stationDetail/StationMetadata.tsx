@@ -37,8 +37,8 @@ export const StationMetadata = memo(function StationMetadata({ station, variant 
   }
 
   function formatVariantWithBin(option: string): string {
-    const label = formatter.formatVariant(option);
-    return label.endsWith(' deep') ? `${label.replace(' deep', '')} (bin ${option})` : label;
+    const depthText = formatter.formatBinDepth(option);
+    return depthText ? `${depthText} (bin ${option})` : formatter.formatVariant(option);
   }
 
   const rows: [label: string, value: string | null][] = [

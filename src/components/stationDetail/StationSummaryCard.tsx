@@ -35,10 +35,11 @@ function ReadoutLines({ readout, formatter }: { readout: Readout; formatter: Sta
     <View
       accessible
       role="group"
-      aria-label={`${formatter.formatValue(value)}. ${headline}. ${detail}`}
+      aria-label={`${conditions?.isEstimate ? 'About ' : ''}${formatter.formatValue(value)}. ${headline}. ${detail}`}
       className="items-center"
     >
       <View className="flex-row items-baseline gap-1.5">
+        {conditions?.isEstimate && <Text variant="caption">about</Text>}
         <Text variant="display">{formatter.formatNumber(value)}</Text>
         <Text variant="section" weight="regular">
           {formatter.unit}

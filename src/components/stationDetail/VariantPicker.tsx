@@ -38,13 +38,13 @@ export function VariantPicker({ station, variant, onChange }: VariantPickerProps
     if (datum) return { title: `${option} · ${datum.name}`, description: datum.explanation };
 
     const title = formatter.formatVariant(option);
-    const binLabel = title === `Bin ${option}` ? 'Depth not published' : `Bin ${option}`;
+    const binLabel = formatter.formatBinDepth(option) ? `Bin ${option}` : 'Depth not published';
     const isWeak = isWeakAndVariable({ station, variant: option });
     return { title, description: isWeak ? `${binLabel} · weak and variable` : binLabel };
   }
 
   const { title, intro } = PICKER_TEXTS[station.type];
-  const label = formatter.formatVariant(variant).replace(' deep', '');
+  const label = formatter.formatBinDepth(variant) ?? formatter.formatVariant(variant);
   return (
     <>
       <Pressable

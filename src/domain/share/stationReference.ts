@@ -1,4 +1,5 @@
 import { SHORT_DISCLAIMER } from '../disclaimer';
+import { formatNameWithState } from '../nearby';
 import type { StationVariant } from '../station';
 import type { StationFormatter } from '../stationFormatter';
 import type { CalendarDate } from '../time';
@@ -13,8 +14,7 @@ export function createStationLink(
 
 /** "Friday Harbor, WA (tide station 9449880)" */
 export function formatStationReference({ station }: StationVariant): string {
-  const name = station.state === null ? station.name : `${station.name}, ${station.state}`;
-  return `${name} (${station.type} station ${station.id})`;
+  return `${formatNameWithState(station)} (${station.type} station ${station.id})`;
 }
 
 /** "Heights in ft above MLLW" or "Speeds in kn, 18 ft deep" */

@@ -1,8 +1,15 @@
 import type { z } from 'zod';
 
-import type { CurrentEvent, Curve, PredictionEvent, TideEvent } from '@/domain/predictions';
+import {
+  doesCurveCover,
+  type CurrentEvent,
+  type Curve,
+  type PredictionEvent,
+  type TideEvent,
+} from '@/domain/predictions';
 import type { StationVariant } from '@/domain/station';
 import { HOUR_MS, type TimeRange } from '@/domain/time';
+import type { Sample } from '@/domain/timeline';
 import { PredictionError } from '@/services/predictionSource';
 
 import type { HttpResponse } from './httpClient';
@@ -15,11 +22,6 @@ import {
   weakAndVariableBodySchema,
   type CurrentUnits,
 } from './schemas';
-
-interface Sample {
-  timeMs: number;
-  value: number;
-}
 
 // NOAA reports Velocity_Major in cm/s when units=metric.
 const VELOCITY_PER_KNOT: Record<CurrentUnits, number> = {
@@ -134,8 +136,9 @@ export function parseCurve(
   if (intervalMs <= 0 || intervalMs > HOUR_MS || !isEvenlySpaced) {
     throw new PredictionError('service', 'The curve has missing or unordered samples.');
   }
-  if (startMs > range.startMs || startMs + (samples.length - 1) * intervalMs < range.endMs) {
+  const curve = { startMs, intervalMs, values: samples.map((sample) => sample.value) };
+  if (!doesCurveCover(curve, range)) {
     throw new PredictionError('service', 'The curve does not cover the requested range.');
   }
-  return { startMs, intervalMs, values: samples.map((sample) => sample.value) };
+  return curve;
 }

@@ -17,7 +17,7 @@ interface FavoritesRefresherContext extends RefreshContext {
 
 interface FavoritesRefresher {
   /** Keeps the cache up to date until the returned function is called. */
-  start(): () => void;
+  startRefreshing(): () => void;
   /** Refreshes one favorite, whatever its age and backoff. */
   refreshStation(stationId: string): Promise<RefreshOutcome>;
 }
@@ -115,7 +115,7 @@ export function createFavoritesRefresher(context: FavoritesRefresherContext): Fa
     void refreshFavorites();
   }
 
-  function start(): () => void {
+  function startRefreshing(): () => void {
     isStarted = true;
     const unsubscribers = [
       clock.subscribe(refreshFavorites),
@@ -130,5 +130,5 @@ export function createFavoritesRefresher(context: FavoritesRefresherContext): Fa
     };
   }
 
-  return { start, refreshStation };
+  return { startRefreshing, refreshStation };
 }
