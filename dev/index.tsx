@@ -20,6 +20,9 @@ function createBrowserStandIns(): Partial<AppDependencies> {
     MapWebView: createIframeMapWebView(),
     shareSheet: browserShareSheet,
     errorUtils: createBrowserErrorUtils(),
+    // react-native-web has no Appearance.setColorScheme, and always reports a screen reader.
+    setColorScheme: () => {},
+    isScreenReaderEnabled: () => Promise.resolve(false),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { MapWebViewProps } from '@/components/map/MapWebView';
 import type { AppInfo } from '@/domain/feedback';
@@ -29,4 +30,6 @@ export interface AppDependencies {
   errorUtils: GlobalErrorUtils;
   appInfo: AppInfo;
   generateUuid: () => string;
+  setColorScheme: (colorScheme: ColorSchemeName) => void;
+  isScreenReaderEnabled: () => Promise<boolean>;
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import { MapWebView } from '@/components/map/MapWebView';
 import { createFileTileReader } from '@/services/basemap/fileTileReader';
@@ -16,5 +17,7 @@ export function createPlatformDependencies() {
     errorUtils: ErrorUtils,
     appInfo: getAppInfo(),
     generateUuid,
+    setColorScheme: Appearance.setColorScheme,
+    isScreenReaderEnabled: AccessibilityInfo.isScreenReaderEnabled,
   };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { serializeDocument } from '@/services/storage';
 
@@ -17,6 +17,9 @@ import { createFakePredictionSource } from './fakes/predictionSource';
 import { createFakeShareSheet } from './fakes/shareSheet';
 import { createFakeStorage } from './fakes/storage';
 import { createFakeTileReader } from './fakes/tileReader';
+
+// jest-expo's mock of the native module lacks Android's performHapticsAsync.
+jest.mock('expo-haptics');
 
 const SETTINGS_KEY = 'fairtide:settings';
 const SETTLE_ROUND_COUNT = 4;
@@ -36,6 +39,8 @@ function createFakeDependencies() {
     errorUtils: createFakeErrorUtils(),
     appInfo: { appVersion: '1.2.3', platform: 'ios' },
     generateUuid: randomUUID,
+    setColorScheme: jest.fn(),
+    isScreenReaderEnabled: async () => false,
   };
 }
 
@@ -76,9 +81,16 @@ export function openLink(path) {
   return settle(() => listener({ url: `fairtide://${path}` }));
 }
 
+/** Finds a tab on either platform. On iOS it is a button with a label such as "Map, tab, 2 of 4". */
+export function getTab(name, options = {}) {
+  return Platform.OS === 'ios'
+    ? screen.getByRole('button', { name: new RegExp(`^${name}, tab, `), ...options })
+    : screen.getByRole('tab', { name, ...options });
+}
+
 /** Presses the only visible control with this role and accessible name. */
 export async function press(name, role = 'button') {
-  const control = screen.getByRole(role, { name });
+  const control = role === 'tab' ? getTab(name) : screen.getByRole(role, { name });
   await settle(() => fireEvent.press(control));
 }
 

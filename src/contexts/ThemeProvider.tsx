@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { vars } from 'nativewind';
@@ -40,6 +41,11 @@ interface ThemeProviderProps {
 export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[preference === 'system' ? systemThemeName : preference];
+  // `style` is the color of a bar's icons. They cannot be red, so Night red hides both bars.
+  const systemBarProps = {
+    style: theme.isDark ? 'light' : 'dark',
+    hidden: theme.name === 'nightRed',
+  } as const;
 
   // The native root view shows behind screen transitions and the keyboard.
   useEffect(() => {
@@ -48,7 +54,8 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.isDark ? 'light' : 'dark'} hidden={theme.name === 'nightRed'} />
+      <StatusBar {...systemBarProps} />
+      <NavigationBar {...systemBarProps} />
       <View className="flex-1 bg-background" style={theme.variables}>
         {children}
       </View>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { FadeInView } from '@/components/ui/FadeInView';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { getTabProps } from '@/components/ui/tabProps';
 import { Text, type TextColor } from '@/components/ui/Text';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/hooks/useBottomClearance';
 
@@ -36,19 +37,10 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
         const appearance = TAB_APPEARANCES[route.name];
         if (!appearance) return null;
         const isActive = index === state.index;
-
-        function handlePress(): void {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isActive) navigation.navigate(route.name);
-        }
-
         return (
           <Pressable
             key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isActive}
-            onPress={handlePress}
+            {...getTabProps({ state, navigation }, route)}
             className={clsx(
               'h-[46px] grow flex-row items-center justify-center gap-1.5 rounded-full border px-2 active:opacity-60',
               isActive ? appearance.activeClassName : 'border-transparent bg-transparent',

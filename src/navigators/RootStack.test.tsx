@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createFakeStorage } from '@test/fakes/storage';
-import { openLink, press, renderApp, restartApp } from '@test/renderApp';
+import { getTab, openLink, press, renderApp, restartApp, settle } from '@test/renderApp';
 
 const FIRST_LAUNCH = { settings: { disclaimerAcceptedAt: null } };
 
@@ -15,7 +16,7 @@ describe('disclaimer', () => {
   it('opens Home on Accept', async () => {
     await renderApp(FIRST_LAUNCH);
     await press('Accept');
-    expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+    expect(getTab('Home', { selected: true })).toBeOnTheScreen();
   });
 
   it('stays accepted after a restart', async () => {
@@ -60,10 +61,18 @@ describe('links', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it('opens a launch link that the system takes a second to report', async () => {
+    const delayedUrl = new Promise((resolve) => setTimeout(resolve, 1000, 'fairtide://about'));
+    jest.mocked(Linking.getInitialURL).mockReturnValueOnce(delayedUrl);
+    await renderApp();
+    await settle(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.getByText('About Fairtide')).toBeOnTheScreen();
+  });
+
   it('leads back from a linked station to Home', async () => {
     await renderApp({ path: 'station/9449880' });
     await press('Back');
-    expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+    expect(getTab('Home', { selected: true })).toBeOnTheScreen();
   });
 });
 
@@ -75,5 +84,5 @@ it('offers a retry when the storage cannot be read at launch', async () => {
   await renderApp({ storage });
   readSpy.mockRestore();
   await press('Try again');
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(getTab('Home')).toBeOnTheScreen();
 });

@@ -3,11 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
 import { useTheme } from '@/contexts/ThemeProvider';
+import { useNativeColorScheme } from '@/hooks/useNativeColorScheme';
 import { useSetting } from '@/hooks/useSettings';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { CompareFavoritesScreen } from '@/screens/CompareFavoritesScreen';
 import { DisclaimerScreen } from '@/screens/DisclaimerScreen';
 import { FeedbackScreen } from '@/screens/FeedbackScreen';
+import { LicenseScreen } from '@/screens/LicenseScreen';
 import { MonthTableScreen } from '@/screens/MonthTableScreen';
 import { NotFoundScreen } from '@/screens/NotFoundScreen';
 import { PlannerScreen } from '@/screens/PlannerScreen';
@@ -37,6 +39,7 @@ interface RootStackProps {
 }
 
 export function RootStack({ skipsLaunchLink }: RootStackProps) {
+  useNativeColorScheme();
   const theme = useNavigationTheme();
   const isDisclaimerAccepted = useSetting('disclaimerAcceptedAt') !== null;
 
@@ -60,6 +63,7 @@ export function RootStack({ skipsLaunchLink }: RootStackProps) {
         <Stack.Screen name="CompareFavorites" component={CompareFavoritesScreen} />
         <Stack.Screen name="Feedback" component={FeedbackScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="License" component={LicenseScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,9 +1,12 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { RootStackParamList } from './routes';
 
 export const LINKING: LinkingOptions<RootStackParamList> = {
   prefixes: ['fairtide://'],
+  // The default abandons the launch link after 150 ms, which a cold start can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // A linked screen opens above the tabs, so that Back leads into the app.
     initialRouteName: 'Main',
@@ -26,6 +29,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       CompareFavorites: 'compare',
       Feedback: 'feedback',
       About: 'about',
+      License: 'about/license',
       NotFound: '*',
     },
   },

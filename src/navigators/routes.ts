@@ -25,6 +25,7 @@ export type RootStackParamList = {
   CompareFavorites: undefined;
   Feedback: { stationId?: string } | undefined;
   About: undefined;
+  License: undefined;
   NotFound: undefined;
 };
 

@@ -20,7 +20,7 @@ async function sendMessage(text) {
 describe('form', () => {
   it('sends the text with the selected category', async () => {
     const { feedbackClient } = await renderForm();
-    await press('Idea', 'radio');
+    await press('Category: Idea', 'radio');
     await sendMessage('Add a widget.');
     expect(feedbackClient.requests).toMatchObject([{ category: 'idea', text: 'Add a widget.' }]);
   });

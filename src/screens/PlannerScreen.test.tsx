@@ -63,7 +63,7 @@ describe('the results', () => {
 
   it('give the highest water for a tide above a height', async () => {
     await renderApp({ path: MSL_PATH });
-    await press('Above', 'radio');
+    await press('Tide is: Above', 'radio');
     expect(listResultLabels()[0]).toBe(
       'Wed, Jul 15, 2:00 PM – 8:00 PM, 6 h, Highest 3.3 ft at 5:00 PM',
     );
@@ -141,7 +141,7 @@ describe('the value', () => {
     await typeValue('1.5');
     const [expectedTimes] = listResultLabels()[0].split(', Lowest');
     await openLink('settings');
-    await press(/^m$|meters/i, 'radio');
+    await press('Height: m', 'radio');
     await openLink(MSL_PATH);
     expect(getField()).toHaveDisplayValue('0.46');
     expect(listResultLabels()[0]).toContain(expectedTimes);
@@ -198,7 +198,7 @@ describe('without a connection', () => {
 describe('the calendar button', () => {
   it('shares the result as an iCalendar file', async () => {
     const { shareSheet } = await renderApp({ path: MSL_PATH });
-    await press(`Add to calendar: ${THURSDAY_RESULT}`);
+    await press(`Share as calendar file: ${THURSDAY_RESULT}`);
     expect(shareSheet.files).toEqual([
       expect.objectContaining({
         name: 'fairtide-9449880-2026-07-16.ics',
@@ -211,7 +211,7 @@ describe('the calendar button', () => {
   it('reports a share sheet that does not open', async () => {
     const { shareSheet } = await renderApp({ path: MSL_PATH });
     shareSheet.isFailing = true;
-    await press(`Add to calendar: ${THURSDAY_RESULT}`);
+    await press(`Share as calendar file: ${THURSDAY_RESULT}`);
     expect(screen.getByText('Couldn’t open sharing. Try again.')).toBeOnTheScreen();
   });
 });

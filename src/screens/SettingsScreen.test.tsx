@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { NavigationBar } from 'expo-navigation-bar';
 import { Linking } from 'react-native';
 
 import { createFakeLocationProvider } from '@test/fakes/locationProvider';
 import { press, renderApp, restartApp } from '@test/renderApp';
 
 it.each([
-  ['km', /^0\.8 km N /],
-  ['24 h', 'High 17:00 PDT · 6.6 ft'],
-  ['Device', 'High 8:00 PM EDT · 6.6 ft'],
+  ['Distance: km', /^0\.8 km N /],
+  ['Clock: 24 h', 'High 17:00 PDT · 6.6 ft'],
+  ['Time zone: Device', 'High 8:00 PM EDT · 6.6 ft'],
 ])('applies "%s" to a screen that is already open', async (option, expectedText) => {
   await renderApp({ locationProvider: createFakeLocationProvider({ permission: 'granted' }) });
   await press('Settings', 'tab');
@@ -18,9 +19,36 @@ it.each([
 
 it('keeps a unit after a restart', async () => {
   const dependencies = await renderApp({ path: 'settings' });
-  await press('m/s', 'radio');
+  await press('Speed: m/s', 'radio');
   await restartApp(dependencies, 'settings');
-  expect(screen.getByRole('radio', { name: 'm/s' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Speed: m/s' })).toBeChecked();
+});
+
+describe('the theme of native surfaces', () => {
+  it.each([
+    ['system', 'unspecified'],
+    ['light', 'light'],
+    ['dark', 'dark'],
+    ['nightRed', 'dark'],
+  ])('launches %s with the color scheme "%s"', async (theme, expectedColorScheme) => {
+    const { setColorScheme } = await renderApp({ path: 'settings', settings: { theme } });
+    expect(setColorScheme.mock.calls).toEqual([[expectedColorScheme]]);
+  });
+
+  it('returns to the color scheme of the system', async () => {
+    const { setColorScheme } = await renderApp({ path: 'settings', settings: { theme: 'dark' } });
+    await press('Theme: System', 'radio');
+    expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
+  });
+
+  it.each([
+    ['light', { style: 'dark', hidden: false }],
+    ['dark', { style: 'light', hidden: false }],
+    ['nightRed', { style: 'light', hidden: true }],
+  ])('gives the navigation bar in %s the props %j', async (theme, expectedProps) => {
+    await renderApp({ path: 'settings', settings: { theme } });
+    expect(screen.UNSAFE_getByType(NavigationBar).props).toEqual(expectedProps);
+  });
 });
 
 it('opens the feedback form', async () => {
@@ -52,6 +80,18 @@ describe('About', () => {
     ];
     const isMissing = (source) => screen.queryAllByText(source, { exact: false }).length === 0;
     expect(sources.filter(isMissing)).toEqual([]);
+  });
+
+  it('shows the text of the LGPL', async () => {
+    await renderApp({ path: 'about' });
+    await press(/^GSHHG license/);
+    expect(screen.getByRole('heading', { name: '0. Additional Definitions.' })).toBeOnTheScreen();
+  });
+
+  it('shows the text of the GPL, which the LGPL incorporates', async () => {
+    await renderApp({ path: 'about/license' });
+    await press('License: GPL 3', 'radio');
+    expect(screen.getByText('END OF TERMS AND CONDITIONS')).toBeOnTheScreen();
   });
 
   it('names the address when no browser opens a link', async () => {

@@ -34,7 +34,7 @@ it('check 8: 3.3 ft displays as 1.0 m', async () => {
   expect(listTableRows()).toContainEqual(expect.stringContaining('High, 5:00 PM PDT, 3.3 ft'));
 
   await openLink('settings');
-  await press('m', 'radio');
+  await press('Height: m', 'radio');
   await openLink('station/9449880?datum=MSL');
   expect(listTableRows()).toContainEqual(expect.stringContaining('High, 5:00 PM PDT, 1.0 m'));
 });
@@ -44,7 +44,7 @@ it('check 8: 2.0 kn displays as 1.0 m/s', async () => {
   expect(listTableRows()).toContainEqual(expect.stringContaining('5:00 PM PDT, 2.0 kn'));
 
   await openLink('settings');
-  await press('m/s', 'radio');
+  await press('Speed: m/s', 'radio');
   await openLink('station/PUG1701');
   expect(listTableRows()).toContainEqual(expect.stringContaining('5:00 PM PDT, 1.0 m/s'));
 });
@@ -66,13 +66,13 @@ it('check 10: Night red redraws every open screen at once', async () => {
   for (const path of [...THEMED_PATHS, 'settings']) await openLink(path);
   expect(listIconColors()).not.toContain('#FF0000');
 
-  await press('Night red', 'radio');
+  await press('Theme: Night red', 'radio');
   expect(listIconColors()).toEqual(['#000000', '#FF0000']);
 });
 
 it('check 10: Night red stays on every screen after a restart', async () => {
   const dependencies = await renderApp({ path: 'settings' });
-  await press('Night red', 'radio');
+  await press('Theme: Night red', 'radio');
 
   await restartApp(dependencies);
   for (const path of THEMED_PATHS) await openLink(path);

@@ -157,7 +157,7 @@ describe('search', () => {
 describe('letter index', () => {
   it('moves to the next letter on a screen reader action', async () => {
     await openStationList();
-    const letterIndex = screen.getByRole('slider', { name: 'Jump to letter' });
+    const letterIndex = screen.getByRole('adjustable', { name: 'Jump to letter' });
     await settle(() =>
       fireEvent(letterIndex, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
     );

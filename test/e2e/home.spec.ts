@@ -72,8 +72,8 @@ test('check 8: 3.3 ft displays as 1.0 m, and 2.0 kn as 1.0 m/s', async ({ page }
   await expect(cards).toContainText(['11:00 AM PDT · 3.3 ft', '11:00 AM PDT · 2.0 kn']);
 
   await getTab(page, 'Settings').click();
-  await selectOption(page, 'm');
-  await selectOption(page, 'm/s');
+  await selectOption(page, 'Height: m');
+  await selectOption(page, 'Speed: m/s');
   await getTab(page, 'Home').click();
   await expect(cards).toContainText(['11:00 AM PDT · 1.0 m', '11:00 AM PDT · 1.0 m/s']);
 });
@@ -100,7 +100,7 @@ test('check 9: after 31 stations, Recents shows 30 with the newest first', async
 test('check 10: Night red applies to every tab at once and after a restart', async ({ page }) => {
   await openApp(page, '/nearby', { settings: { theme: 'light' } });
   await getTab(page, 'Settings').click();
-  await selectOption(page, 'Night red');
+  await selectOption(page, 'Theme: Night red');
   await expectEveryTabRedOnBlack(page);
 
   await page.reload();

@@ -52,7 +52,10 @@ test('a typed height gets its sign from a button and survives a restart', async 
 
 test('a result is exported as a calendar event', async ({ page }) => {
   await openApp(page, PLANNER_PATH);
-  const content = await readSharedContent(page, 'Add to calendar: Fri, Jul 17, 11:46 AM – 3:15 PM');
+  const content = await readSharedContent(
+    page,
+    'Share as calendar file: Fri, Jul 17, 11:46 AM – 3:15 PM',
+  );
   const event = new ICAL.Event(
     new ICAL.Component(ICAL.parse(content)).getFirstSubcomponent('vevent'),
   );

@@ -1,10 +1,8 @@
 import { restartPreview } from '../e2e/restartPreview';
 import { createFavoriteDocuments } from '../favoriteDocuments';
+import { waitForText } from './waitForText';
 
 const documents = createFavoriteDocuments(['PUG1701', 33], ['9449880'], ['9447130'], ['9444900']);
-
-const waitForText = (page, text) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
 
 function waitUntilStored(page) {
   return page.waitForFunction(

@@ -1,5 +1,6 @@
 import { createFavoriteDocuments } from '../favoriteDocuments';
 import { createRecentDocuments } from '../recentDocuments';
+import { waitForText } from './waitForText';
 
 const RECENT_DOCUMENTS = {
   ...createRecentDocuments(['9449880', 'PUG1701', '8724370', '1612340', '8518750']),
@@ -11,10 +12,6 @@ const SEARCH_DOCUMENTS = {
     searchOrigin: { name: 'Annapolis', state: 'MD', lat: 38.9786, lon: -76.4918 },
   },
 };
-
-function waitForText(page, text, index = 0) {
-  return page.getByText(text).filter({ visible: true }).nth(index).waitFor();
-}
 
 function waitForRows(page) {
   return waitForText(page, /^(High|Low|Slack|Max|Min) /, 4);
@@ -85,4 +82,5 @@ export const STATES = [
   createScrolledState('settings-end', '/settings', 'Send feedback'),
   createTextState('about', '/about', 'Disclaimer'),
   createScrolledState('about-credits', '/about', 'Data sources and credits'),
+  createTextState('about-license', '/about/license', 'Additional Definitions'),
 ];

@@ -1,8 +1,6 @@
-const TIDE_PATH = '/station/9449880';
+import { waitForText } from './waitForText';
 
-function waitForText(text) {
-  return (page) => page.getByText(text).first().waitFor();
-}
+const TIDE_PATH = '/station/9449880';
 
 async function waitForTable(page) {
   await page.getByRole('listitem').first().waitFor();
@@ -29,7 +27,7 @@ export const STATES = [
     name: 'disclaimer',
     path: '/',
     options: { settings: { disclaimerAcceptedAt: null } },
-    prepare: waitForText('Accept'),
+    prepare: (page) => waitForText(page, 'Accept'),
   },
   { name: 'station-tide', path: TIDE_PATH, prepare: waitForTable },
   { name: 'station-tide-days', path: TIDE_PATH, prepare: scrollToText('Next 14 days') },
@@ -52,7 +50,7 @@ export const STATES = [
   {
     name: 'station-weak-and-variable',
     path: '/station/ACT5971',
-    prepare: waitForText('Currents here are weak'),
+    prepare: (page) => waitForText(page, 'Currents here are weak'),
   },
   { name: 'station-diurnal', path: '/station/8729840?date=2026-07-25', prepare: waitForTable },
   {
@@ -75,30 +73,34 @@ export const STATES = [
     name: 'station-offline',
     path: TIDE_PATH,
     options: { dev: { isOffline: true } },
-    prepare: waitForText('unavailable offline'),
+    prepare: (page) => waitForText(page, 'unavailable offline'),
   },
   {
     name: 'station-service-error',
     path: TIDE_PATH,
     options: { dev: { scenario: 'unavailable' } },
-    prepare: waitForText('Service error'),
+    prepare: (page) => waitForText(page, 'Service error'),
   },
   {
     name: 'station-no-data',
     path: TIDE_PATH,
     options: { dev: { scenario: 'no-data' } },
-    prepare: waitForText('No predictions'),
+    prepare: (page) => waitForText(page, 'No predictions'),
   },
   {
     name: 'station-curve-failed',
     path: TIDE_PATH,
     options: { dev: { scenario: 'curve-unavailable' } },
-    prepare: waitForText('Load curve'),
+    prepare: (page) => waitForText(page, 'Load curve'),
   },
   {
     name: 'link-unknown-station',
     path: '/station/0000000',
-    prepare: waitForText('Station not found'),
+    prepare: (page) => waitForText(page, 'Station not found'),
   },
-  { name: 'link-unknown-path', path: '/harbor', prepare: waitForText('This link leads nowhere') },
+  {
+    name: 'link-unknown-path',
+    path: '/harbor',
+    prepare: (page) => waitForText(page, 'This link leads nowhere'),
+  },
 ];

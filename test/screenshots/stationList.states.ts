@@ -1,24 +1,22 @@
+import { waitForText } from './waitForText';
+
 const NO_FILTERS = { sectors: [], waterbodyType: null, waterbodyName: null, stationType: null };
 
 function createFilterOptions(filters) {
   return { settings: { filters: { ...NO_FILTERS, ...filters } } };
 }
 
-function waitForText(text) {
-  return (page) => page.getByText(text).first().waitFor();
-}
-
 function searchStations(query, expectedText) {
   return async (page) => {
     await page.getByRole('textbox').fill(query);
-    await waitForText(expectedText)(page);
+    await waitForText(page, expectedText);
   };
 }
 
 function openSheet(chipName, expectedText) {
   return async (page) => {
     await page.getByRole('button', { name: chipName, exact: true }).click();
-    await waitForText(expectedText)(page);
+    await waitForText(page, expectedText);
   };
 }
 
@@ -26,7 +24,7 @@ function searchInSheet(buttonName, fieldName, query, expectedText) {
   return async (page) => {
     await page.getByRole('button', { name: buttonName, exact: true }).click();
     await page.getByRole('textbox', { name: fieldName }).fill(query);
-    await waitForText(expectedText)(page);
+    await waitForText(page, expectedText);
   };
 }
 
@@ -35,16 +33,16 @@ function searchPlaces(query, expectedText) {
 }
 
 const STATION_LIST_STATES = [
-  { name: 'stations', prepare: waitForText('Abbot Rock') },
+  { name: 'stations', prepare: (page) => waitForText(page, 'Abbot Rock') },
   {
     name: 'stations-filtered',
     options: createFilterOptions({ sectors: ['Boston'], waterbodyType: 'river' }),
-    prepare: waitForText('Amelia Earhart Dam'),
+    prepare: (page) => waitForText(page, 'Amelia Earhart Dam'),
   },
   {
     name: 'stations-filtered-empty',
     options: createFilterOptions({ sectors: ['Guam'], stationType: 'current' }),
-    prepare: waitForText('No stations match these filters'),
+    prepare: (page) => waitForText(page, 'No stations match these filters'),
   },
   { name: 'stations-search', prepare: searchStations('tacoma narows', 'similar spelling') },
   { name: 'stations-search-empty', prepare: searchStations('qqqqzzzz', 'No stations found') },

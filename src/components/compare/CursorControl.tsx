@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { CursorStore } from '@/components/chart/cursorStore';
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,6 +8,7 @@ import { CURSOR_STEP_MINUTES, stepCursor } from '@/domain/comparison';
 import type { TimeRange } from '@/domain/time';
 import { formatClockTime } from '@/domain/timeFormat';
 import { getZoneAbbreviation } from '@/domain/timeZoneNames';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCursorTime } from '@/hooks/useCursorTime';
 import { useSetting } from '@/hooks/useSettings';
 
@@ -20,6 +22,12 @@ interface CursorControlProps {
 export function CursorControl({ cursorStore, dayRange, timeZone }: CursorControlProps) {
   const clock12h = useSetting('clock12h');
   const timeMs = useCursorTime(cursorStore);
+  const timeText = formatClockTime(timeMs, timeZone, clock12h);
+  const zoneText = getZoneAbbreviation(timeMs, timeZone);
+  // An unset cursor follows the clock, which must not be spoken every minute.
+  const isCursorSet = useStore(cursorStore, (cursor) => cursor.timeMs !== null);
+  useAnnouncement(isCursorSet ? `${timeText} ${zoneText}` : null);
+
   const moveCursor = (direction: 1 | -1) =>
     cursorStore.setState({ timeMs: stepCursor(timeMs, dayRange, direction) });
 
@@ -30,9 +38,8 @@ export function CursorControl({ cursorStore, dayRange, timeZone }: CursorControl
         label={`${CURSOR_STEP_MINUTES} minutes earlier`}
         onPress={() => moveCursor(-1)}
       />
-      <Text aria-live="polite" variant="value" className="flex-1 text-center">
-        {formatClockTime(timeMs, timeZone, clock12h)}{' '}
-        <Text color="textSecondary">{getZoneAbbreviation(timeMs, timeZone)}</Text>
+      <Text variant="value" className="flex-1 text-center">
+        {timeText} <Text color="textSecondary">{zoneText}</Text>
       </Text>
       <IconButton
         icon="plus"

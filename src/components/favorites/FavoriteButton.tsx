@@ -1,5 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { useDependencies, useStores } from '@/contexts/DependencyProvider';
 import { isWeakAndVariable, type StationVariant } from '@/domain/station';
@@ -7,6 +5,7 @@ import { findRecord, selectStationCache } from '@/domain/stationCache';
 import { useFavoriteActions } from '@/hooks/useFavoriteActions';
 import { useFavoriteVariant } from '@/hooks/useFavoriteVariant';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { playSelectionHaptic } from '@/services/haptics';
 
 /** The star on the station screen's scene. */
 export function FavoriteButton({ station, variant }: StationVariant) {
@@ -27,7 +26,7 @@ export function FavoriteButton({ station, variant }: StationVariant) {
   }
 
   function toggleFavorite(): void {
-    void selectionAsync();
+    playSelectionHaptic();
     if (isFavorite) removeFavorite(station.id, station.name);
     else if (addFavorite(station.id, variant)) showSnackbar({ text: getAddedMessage() });
   }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -14,6 +15,7 @@ import {
   hasRefreshFailed,
   type StationRefresh,
 } from '@/domain/cacheSummary';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 
 const COLLAPSED_ROW_COUNT = 5;
 
@@ -42,6 +44,11 @@ const OutcomeRow = memo(function OutcomeRow({ refresh }: { refresh: StationRefre
   );
 });
 
+function OutcomeAnnouncer({ text }: { text: string | null }) {
+  useChangeAnnouncement(text);
+  return null;
+}
+
 interface RefreshReportProps {
   refreshes: StationRefresh[];
   onDismiss: () => void;
@@ -50,8 +57,10 @@ interface RefreshReportProps {
 /** The progress of "Refresh all" and each station's outcome. */
 export function RefreshReport({ refreshes, onDismiss }: RefreshReportProps) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isFocused = useIsFocused();
   const finishedCount = countFinishedRefreshes(refreshes);
   const isRunning = finishedCount < refreshes.length;
+  const summary = describeRefreshes(refreshes);
   const isCollapsed = !isExpanded && refreshes.length > COLLAPSED_ROW_COUNT;
   // A shortened list must not hide the failures.
   const visibleRefreshes = isCollapsed
@@ -62,9 +71,11 @@ export function RefreshReport({ refreshes, onDismiss }: RefreshReportProps) {
 
   return (
     <View className="px-3.5 pb-2">
+      {/* Pull to refresh on the Favorites tab updates this report too, and has its own message. */}
+      {isFocused && <OutcomeAnnouncer text={isRunning ? null : summary} />}
       <View className="min-h-11 flex-row items-center">
-        <Text aria-live={isRunning ? 'off' : 'polite'} weight="medium" className="flex-1 pl-1.5">
-          {describeRefreshes(refreshes)}
+        <Text weight="medium" className="flex-1 pl-1.5">
+          {summary}
         </Text>
         {!isRunning && (
           <IconButton icon="close" label="Hide the results" variant="plain" onPress={onDismiss} />

@@ -1,11 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FadeInView } from '@/components/ui/FadeInView';
 import type { DeliveryStatus } from '@/domain/feedbackQueue';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { DELIVERY_PRESENTATIONS } from './deliveryPresentation';
 
@@ -18,7 +16,7 @@ interface DeliveryResultProps {
 
 export function DeliveryResult({ status, onDone, onEdit, onWriteAnother }: DeliveryResultProps) {
   const { badge, title, description } = DELIVERY_PRESENTATIONS[status];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <FadeInView>

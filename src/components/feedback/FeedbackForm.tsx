@@ -32,12 +32,13 @@ export function FeedbackForm({ draft, error, onChangeText, onFieldLayout }: Feed
 
   return (
     <>
-      <View role="radiogroup" aria-label="Category" className="flex-row flex-wrap gap-x-2">
+      <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
         {MESSAGE_CATEGORIES.map((category) => (
           <Chip
             key={category}
             role="radio"
             label={CATEGORY_LABELS[category]}
+            accessibilityLabel={`Category: ${CATEGORY_LABELS[category]}`}
             isSelected={category === draft.category}
             onPress={() => feedbackDraft.setCategory(category)}
           />

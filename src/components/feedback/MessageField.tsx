@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { countCharacters, MAX_TEXT_LENGTH } from '@/domain/feedback';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface MessageFieldProps {
   text: string;
@@ -18,9 +18,7 @@ interface MessageFieldProps {
 export function MessageField({ text, placeholder, error, onChangeText }: MessageFieldProps) {
   const characterCount = countCharacters(text);
   const isTooLong = characterCount > MAX_TEXT_LENGTH;
-  useEffect(() => {
-    if (error !== null) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View className="gap-2 p-4 pt-3">

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { getTabProps } from '@/components/ui/tabProps';
 import { Text } from '@/components/ui/Text';
 
 export function HomeTabBar({ state, navigation }: BottomTabBarProps) {
@@ -16,19 +17,10 @@ export function HomeTabBar({ state, navigation }: BottomTabBarProps) {
       <View role="tablist" className="flex-1 flex-row border-b border-border">
         {state.routes.map((route, index) => {
           const isActive = index === activeIndex;
-
-          function handlePress(): void {
-            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!isActive) navigation.navigate(route.name);
-          }
-
           return (
             <Pressable
               key={route.key}
-              role="tab"
-              aria-label={route.name}
-              aria-selected={isActive}
-              onPress={handlePress}
+              {...getTabProps({ state, navigation }, route)}
               className="flex-1 items-center justify-center pt-1.5 active:opacity-60"
             >
               <Text

@@ -6,6 +6,7 @@ import { getMonthRange } from '@/domain/monthTable';
 import { SELECTABLE_DATE_RANGE } from '@/domain/stationLink';
 import type { CalendarDate, DateRange } from '@/domain/time';
 import { formatDate } from '@/domain/timeFormat';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 
 interface MonthSelectorProps {
   monthRange: DateRange;
@@ -14,6 +15,9 @@ interface MonthSelectorProps {
 }
 
 export function MonthSelector({ monthRange: { fromDate, toDate }, onChange }: MonthSelectorProps) {
+  const monthText = formatDate(fromDate, 'monthYear');
+  useChangeAnnouncement(monthText);
+
   return (
     <View className="flex-row items-center rounded-full border border-border bg-surface">
       <IconButton
@@ -23,13 +27,8 @@ export function MonthSelector({ monthRange: { fromDate, toDate }, onChange }: Mo
         isDisabled={fromDate <= SELECTABLE_DATE_RANGE.fromDate}
         onPress={() => onChange(getMonthRange(fromDate, -1).fromDate)}
       />
-      <Text
-        aria-live="polite"
-        weight="medium"
-        maxFontSizeMultiplier={1.6}
-        className="flex-1 text-center"
-      >
-        {formatDate(fromDate, 'monthYear')}
+      <Text weight="medium" maxFontSizeMultiplier={1.6} className="flex-1 text-center">
+        {monthText}
       </Text>
       <IconButton
         icon="chevron-right"

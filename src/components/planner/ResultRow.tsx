@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { AddToCalendarButton } from '@/components/share/AddToCalendarButton';
+import { ShareCalendarFileButton } from '@/components/share/ShareCalendarFileButton';
 import { Text } from '@/components/ui/Text';
 import {
   formatExtreme,
@@ -72,12 +72,12 @@ export function ResultRow({ station, variant, query, result, searchedRange }: Re
           </View>
         </View>
       </Pressable>
-      <AddToCalendarButton
+      <ShareCalendarFileButton
         station={station}
         variant={variant}
         query={query}
         result={result}
-        label={`Add to calendar: ${title}`}
+        label={`Share as calendar file: ${title}`}
       />
     </View>
   );

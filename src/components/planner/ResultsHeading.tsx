@@ -8,6 +8,7 @@ import { hasPublishedCurve, type StationVariant } from '@/domain/station';
 import { isEstimated } from '@/domain/timeline';
 import { formatCount } from '@/domain/units';
 import { formatZoneSpan } from '@/domain/zoneSpan';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Planner } from '@/hooks/usePlanner';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
 
@@ -19,17 +20,20 @@ interface ResultsHeadingProps extends StationVariant {
 export function ResultsHeading({ station, variant, planner }: ResultsHeadingProps) {
   const formatter = useStationFormatter(station);
   const { state, query, search, retry } = planner;
-  if (state.status !== 'loaded' || !search) return <SectionTitle>Matching times</SectionTitle>;
+  const summary = search
+    ? [
+        formatCount(search.results.length, 'result'),
+        formatCondition(query, variant, formatter),
+        formatZoneSpan(search.range, formatter.timeZone),
+      ].join(' · ')
+    : null;
+  useAnnouncement(summary);
 
-  const summary = [
-    formatCount(search.results.length, 'result'),
-    formatCondition(query, variant, formatter),
-    formatZoneSpan(search.range, formatter.timeZone),
-  ].join(' · ');
+  if (state.status !== 'loaded' || !search) return <SectionTitle>Matching times</SectionTitle>;
   return (
     <View>
       <SectionTitle>Matching times</SectionTitle>
-      <Text aria-live="polite" variant="caption" color="textSecondary" className="px-1">
+      <Text variant="caption" color="textSecondary" className="px-1">
         {summary}
       </Text>
       {isEstimated(state.timeline, search.range) && (

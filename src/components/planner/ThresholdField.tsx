@@ -14,6 +14,7 @@ import {
 } from '@/domain/planner/threshold';
 import type { StationType } from '@/domain/station';
 import type { ValueUnit } from '@/domain/units';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const LABELS = {
   tide: { label: 'Height', quantity: 'height' },
@@ -40,6 +41,7 @@ export function ThresholdField(props: ThresholdFieldProps) {
   const text = draft?.text ?? formatThreshold(threshold, unit);
   const parsed = draft && parseThreshold(draft.text, unit);
   const errorMessage = parsed && !parsed.isValid ? parsed.message : null;
+  useAnnouncement(errorMessage);
 
   function changeText(nextText: string): void {
     const result = parseThreshold(nextText, unit);

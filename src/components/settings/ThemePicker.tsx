@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import { selectionAsync } from 'expo-haptics';
 import { Pressable, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeProvider';
 import type { Settings } from '@/domain/settings';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
+import { playSelectionHaptic } from '@/services/haptics';
 import { PALETTES, type ThemeName } from '@/theme/palettes';
 
 const THEME_OPTIONS = [
@@ -47,17 +47,17 @@ export function ThemePicker() {
   const updateSettings = useUpdateSettings();
 
   return (
-    <View role="radiogroup" aria-label="Theme" className="flex-row gap-2">
+    <View role="radiogroup" className="flex-row gap-2">
       {THEME_OPTIONS.map(({ value, label }) => {
         const isSelected = value === selectedTheme;
         return (
           <Pressable
             key={value}
             role="radio"
-            aria-label={label}
+            aria-label={`Theme: ${label}`}
             aria-checked={isSelected}
             onPress={() => {
-              void selectionAsync();
+              playSelectionHaptic();
               updateSettings({ theme: value });
             }}
             className="flex-1 gap-1.5 active:opacity-60"

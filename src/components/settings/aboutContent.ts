@@ -38,11 +38,8 @@ export const ATTRIBUTION_SECTIONS: InfoSection[] = [
   {
     icon: 'map-outline',
     title: 'Map',
-    text: 'Shoreline © OpenStreetMap contributors, Open Database License 1.0 (openstreetmap.org/copyright). Some bays and rivers from GSHHG by P. Wessel and W. H. F. Smith, GNU Lesser General Public License 3 or later (gnu.org/licenses/lgpl-3.0), and from the U.S. Census Bureau. Overview map and borders from Natural Earth and the U.S. Census Bureau. Map display by Leaflet (BSD 2-Clause) and Supercluster (ISC).',
-    links: [
-      { label: 'OpenStreetMap copyright', url: 'https://www.openstreetmap.org/copyright' },
-      { label: 'GNU LGPL 3', url: 'https://www.gnu.org/licenses/lgpl-3.0' },
-    ],
+    text: 'Shoreline © OpenStreetMap contributors, Open Database License 1.0 (openstreetmap.org/copyright). Some bays and rivers from GSHHG by P. Wessel and W. H. F. Smith, GNU Lesser General Public License 3 or later (full text below), and from the U.S. Census Bureau. Overview map and borders from Natural Earth and the U.S. Census Bureau. Map display by Leaflet (BSD 2-Clause) and Supercluster (ISC).',
+    links: [{ label: 'OpenStreetMap copyright', url: 'https://www.openstreetmap.org/copyright' }],
   },
   {
     icon: 'map-marker-outline',

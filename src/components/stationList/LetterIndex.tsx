@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import type { StationSection } from '@/domain/stationSections';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { playSelectionHaptic } from '@/services/haptics';
 
 const MAX_LETTER_HEIGHT = 22;
 const MIN_LABEL_HEIGHT = 14;
@@ -37,7 +37,7 @@ export function LetterIndex({ sections, onSelect }: LetterIndexProps) {
     if (!section) return;
     setSelectedLetter(section.letter);
     onSelect(section);
-    void selectionAsync();
+    playSelectionHaptic();
   }
 
   function getIndexAt(y: number): number {
@@ -69,7 +69,8 @@ export function LetterIndex({ sections, onSelect }: LetterIndexProps) {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS maps role="slider" to no trait, so VoiceOver would send no adjust action.
+          accessibilityRole="adjustable"
           aria-label="Jump to letter"
           aria-valuemin={0}
           aria-valuemax={sections.length - 1}

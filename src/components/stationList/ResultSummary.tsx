@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { hasActiveFilters } from '@/domain/stationFilters';
 import { formatCount } from '@/domain/units';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStationFilters } from '@/hooks/useStationFilters';
 import type { StationResults } from '@/hooks/useStationResults';
 
@@ -19,14 +20,16 @@ function formatSummary({ stations, hiddenCount, isCorrected }: StationResults): 
 
 export function ResultSummary({ results }: { results: StationResults }) {
   const { filters, resetFilters } = useStationFilters();
+  const isFiltered = hasActiveFilters(filters);
+  const summary = formatSummary(results);
+  useAnnouncement(results.isSearching || isFiltered ? summary : null);
+
   return (
     <View className="min-h-11 flex-row items-center pl-[22px] pr-1">
-      <Text aria-live="polite" variant="caption" color="textSecondary" className="flex-1">
-        {formatSummary(results)}
+      <Text variant="caption" color="textSecondary" className="flex-1">
+        {summary}
       </Text>
-      {hasActiveFilters(filters) && (
-        <Button label="Reset" variant="plain" isCompact onPress={resetFilters} />
-      )}
+      {isFiltered && <Button label="Reset" variant="plain" isCompact onPress={resetFilters} />}
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import { clsx } from 'clsx';
-import { selectionAsync } from 'expo-haptics';
 import { Pressable, View } from 'react-native';
+
+import { playSelectionHaptic } from '@/services/haptics';
 
 import { Text } from './Text';
 
 interface SegmentedControlProps<Value> {
+  /** Spoken with each option, since Fabric flattens the group's view and drops its label. */
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -18,7 +20,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row px-[3px]">
+    <View role="radiogroup" className="flex-row px-[3px]">
       <View className="absolute inset-x-0 inset-y-[3px] rounded-[13px] bg-surface-raised" />
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -26,10 +28,10 @@ export function SegmentedControl<Value>({
           <Pressable
             key={option.label}
             role="radio"
-            aria-label={option.label}
+            aria-label={`${label}: ${option.label}`}
             aria-checked={isSelected}
             onPress={() => {
-              void selectionAsync();
+              playSelectionHaptic();
               onChange(option.value);
             }}
             className="py-1.5 active:opacity-60"

@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { useStores } from '@/contexts/DependencyProvider';
+import { useDependencies, useStores } from '@/contexts/DependencyProvider';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Button } from './Button';
 import { FadeInView } from './FadeInView';
@@ -19,16 +20,24 @@ const TOP_OFFSET = 60;
 export function Snackbar() {
   const { message, hideSnackbar } = useStore(useStores().snackbar);
   const insets = useSafeAreaInsets();
+  const { isScreenReaderEnabled } = useDependencies();
+  const [hasScreenReader, setHasScreenReader] = useState(false);
+  useAnnouncement(message?.text ?? null, message);
 
   useEffect(() => {
-    if (!message) return undefined;
-    AccessibilityInfo.announceForAccessibility(message.text);
+    if (message?.action) void isScreenReaderEnabled().then(setHasScreenReader);
+  }, [message, isScreenReaderEnabled]);
+
+  // Moving a screen reader's focus to the action can take longer than any timeout.
+  const isPersistent = hasScreenReader && message?.action !== undefined;
+  useEffect(() => {
+    if (!message || isPersistent) return undefined;
     const timerId = setTimeout(
       hideSnackbar,
       message.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
     );
     return () => clearTimeout(timerId);
-  }, [message, hideSnackbar]);
+  }, [message, isPersistent, hideSnackbar]);
 
   if (!message) return null;
   const { text, action } = message;
@@ -42,7 +51,7 @@ export function Snackbar() {
           <Text weight="medium" className="flex-1 py-1.5">
             {text}
           </Text>
-          {action ? (
+          {action && (
             <Button
               label={action.label}
               variant="plain"
@@ -52,7 +61,8 @@ export function Snackbar() {
                 action.onPress();
               }}
             />
-          ) : (
+          )}
+          {(!action || isPersistent) && (
             <IconButton icon="close" label="Dismiss" variant="plain" onPress={hideSnackbar} />
           )}
         </View>

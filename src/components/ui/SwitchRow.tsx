@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
-import { selectionAsync } from 'expo-haptics';
 import { Pressable, View } from 'react-native';
+
+import { playSelectionHaptic } from '@/services/haptics';
 
 import { Text } from './Text';
 
@@ -18,7 +19,7 @@ export function SwitchRow({ label, isOn, onChange }: SwitchRowProps) {
       aria-label={label}
       aria-checked={isOn}
       onPress={() => {
-        void selectionAsync();
+        playSelectionHaptic();
         onChange(!isOn);
       }}
       className="min-h-[52px] flex-row items-center gap-3 px-4 py-2 active:opacity-60"

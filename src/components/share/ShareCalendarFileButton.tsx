@@ -7,13 +7,13 @@ import type { StationVariant } from '@/domain/station';
 import { useShare } from '@/hooks/useShare';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
 
-interface AddToCalendarButtonProps extends StationVariant {
+interface ShareCalendarFileButtonProps extends StationVariant {
   query: PlannerQuery;
   result: PlannerResult;
   label: string;
 }
 
-export function AddToCalendarButton(props: AddToCalendarButtonProps) {
+export function ShareCalendarFileButton(props: ShareCalendarFileButtonProps) {
   const { station, variant, query, result, label } = props;
   const { clock } = useDependencies();
   const formatter = useStationFormatter(station);
@@ -28,7 +28,7 @@ export function AddToCalendarButton(props: AddToCalendarButtonProps) {
       nowMs: clock.getTimeMs(),
     });
     share((shareSheet) =>
-      shareSheet.shareFile('Add to calendar', {
+      shareSheet.shareFile('Share as calendar file', {
         ...file,
         mimeType: 'text/calendar',
         uniformTypeId: 'com.apple.ical.ics',
@@ -38,7 +38,7 @@ export function AddToCalendarButton(props: AddToCalendarButtonProps) {
 
   return (
     <IconButton
-      icon="calendar-plus"
+      icon="calendar-export"
       label={label}
       variant="plain"
       color="textSecondary"
