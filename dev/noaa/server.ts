@@ -30,9 +30,10 @@ const FAILURE_HANDLERS: Record<Exclude<Scenario, 'normal'>, RequestHandler> = {
   },
 };
 
-/** Listens on every interface, so that a phone on the LAN reaches it. Port 0 selects a free port. */
+/** Without `host` it listens on every interface, for a phone on the LAN. Port 0 selects a free port. */
 export async function startFakeNoaaServer(
   port: number,
+  host?: string,
 ): Promise<{ port: number; close: () => Promise<void> }> {
   const api = Router()
     .get('/api/prod/datagetter', createDataGetter(await loadModelFactory()))
@@ -43,7 +44,7 @@ export async function startFakeNoaaServer(
     app.use(`/${scenario}`, handleFailure, api);
   }
 
-  const server = app.listen(port);
+  const server = app.listen({ port, host });
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,

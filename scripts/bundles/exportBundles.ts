@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { sum } from 'd3-array';
+
+import { runExpoExport } from '../runExpoExport';
 
 const OUTPUT_DIRECTORY = 'dist/bundles';
 const PLATFORMS = ['ios', 'android'] as const;
@@ -35,22 +36,13 @@ export function exportBundles(): BundleSummary[] {
   // Expo ships the Hermes compiler for x64 Linux only.
   const bytecodeOptions =
     process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  execFileSync(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export',
-      ...platformOptions,
-      ...bytecodeOptions,
-      '--source-maps',
-      '--output-dir',
-      OUTPUT_DIRECTORY,
-    ],
-    {
-      stdio: ['ignore', 'ignore', 'inherit'],
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+  runExpoExport([
+    ...platformOptions,
+    ...bytecodeOptions,
+    '--source-maps',
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+  ]);
 
   const { fileMetadata } = readJson<ExportMetadata>('metadata.json');
   return PLATFORMS.map((platform) => {
