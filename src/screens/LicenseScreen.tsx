@@ -14,7 +14,8 @@ const LICENSE_OPTIONS: { value: LicenseId; label: string }[] = [
 ];
 
 // The title, a part's name, or a numbered section such as "0. Additional Definitions."
-const HEADING_PATTERN = /^(GNU [A-Z ]+ LICENSE |Preamble$|TERMS AND CONDITIONS$|How to Apply |\d+\. )/;
+const HEADING_PATTERN =
+  /^(GNU [A-Z ]+ LICENSE |Preamble$|TERMS AND CONDITIONS$|How to Apply |\d+\. )/;
 
 function LicenseParagraph({ text }: { text: string }) {
   if (!HEADING_PATTERN.test(text)) return <Text color="textSecondary">{text}</Text>;
