@@ -5,13 +5,12 @@ import { useStores } from '@/contexts/DependencyProvider';
 import type { GazetteerEntry } from '@/domain/search/gazetteer';
 import { createPlaceSearch, type PlaceSearch } from '@/domain/search/placeSearch';
 import type { Station } from '@/domain/station';
+import { yieldThread } from '@/services/yieldThread';
 
 import { useGazetteer } from './useGazetteer';
 
 async function preparePlaceSearch(gazetteer: GazetteerEntry[], stations: readonly Station[]) {
-  // Lets the caller's first frame reach the screen before the JavaScript thread is occupied.
-  await new Promise((resolve) => setTimeout(resolve));
-  return { stations, search: createPlaceSearch(gazetteer, stations) };
+  return { stations, search: await createPlaceSearch(gazetteer, stations, yieldThread) };
 }
 
 /** The place search, prepared once per catalog for all callers; undefined until it is ready. */

@@ -1,12 +1,11 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
-import { createStationSearch } from '@/domain/search/stationSearch';
+import { createStationSearch, type StationSearch } from '@/domain/search/stationSearch';
 import type { Station } from '@/domain/station';
 import { filterStations } from '@/domain/stationFilters';
+import { yieldThread } from '@/services/yieldThread';
 
 import { useStationFilters } from './useStationFilters';
-
-const NO_STATIONS: readonly Station[] = [];
 
 export interface StationResults {
   /** Best match first while searching, otherwise in the catalog's order. */
@@ -17,15 +16,24 @@ export interface StationResults {
   hiddenCount: number;
 }
 
+/** Undefined until the first table is built. A changed `catalog` replaces it in the background. */
+function useStationSearch(catalog: readonly Station[]): StationSearch | undefined {
+  const [searchStations, setSearchStations] = useState<StationSearch>();
+  useEffect(() => {
+    void createStationSearch(catalog, yieldThread).then((search) =>
+      setSearchStations(() => search),
+    );
+  }, [catalog]);
+  return searchStations;
+}
+
 /** The stations that pass the saved filters and, unless it is blank, match `text`. */
 export function useStationResults(text: string): StationResults {
   const { stations: catalog, filters } = useStationFilters();
   const query = useDeferredValue(text).trimStart();
-  // The initial value moves the search's setup to a render after the screen's first frame.
-  const searchableCatalog = useDeferredValue(catalog, NO_STATIONS);
-  const searchStations = useMemo(() => createStationSearch(searchableCatalog), [searchableCatalog]);
+  const searchStations = useStationSearch(catalog);
   const search = useMemo(
-    () => (query === '' ? null : searchStations(query)),
+    () => (searchStations && query !== '' ? searchStations(query) : null),
     [query, searchStations],
   );
 

@@ -1,17 +1,13 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
-import { SearchResultList } from '@/components/ui/SearchResultList';
 import type { PlaceSearchResult } from '@/domain/search/placeSearch';
 import { MAX_QUERY_LENGTH } from '@/domain/search/textSearch';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 
-import { PlaceResultRow } from './PlaceResultRow';
-import { PlaceResultsSkeleton } from './PlaceResultsSkeleton';
-import { PlaceSuggestions } from './PlaceSuggestions';
+import { PlaceResults } from './PlaceResults';
 
 interface PlaceSearchPanelProps {
   onSelect: (result: PlaceSearchResult) => void;
@@ -22,30 +18,10 @@ function PlaceSearchPanel({ onSelect }: PlaceSearchPanelProps) {
   const [text, setText] = useState('');
   const query = useDeferredValue(text);
   const searchPlaces = usePlaceSearch();
-  const results = useMemo(() => searchPlaces?.(query), [searchPlaces, query]);
 
   function selectBestResult() {
     const bestResult = searchPlaces?.(text)[0];
     if (bestResult) onSelect(bestResult);
-  }
-
-  function renderContent() {
-    if (query.trim() === '') return <PlaceSuggestions onSelect={setText} />;
-    if (!results) return <PlaceResultsSkeleton />;
-    return (
-      <SearchResultList
-        data={results}
-        renderItem={({ item }) => <PlaceResultRow result={item} onPress={() => onSelect(item)} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon="map-search-outline"
-            title="No places found"
-            description="Check the spelling, or try a nearby town. Search covers the U.S. and its territories."
-            action={{ label: 'Start over', onPress: () => setText('') }}
-          />
-        }
-      />
-    );
   }
 
   return (
@@ -61,7 +37,12 @@ function PlaceSearchPanel({ onSelect }: PlaceSearchPanelProps) {
           onSubmitEditing={selectBestResult}
         />
       </View>
-      {renderContent()}
+      <PlaceResults
+        query={query}
+        searchPlaces={searchPlaces}
+        onChangeQuery={setText}
+        onSelect={onSelect}
+      />
     </View>
   );
 }

@@ -3,7 +3,11 @@ import { loadGazetteer } from '@/services/gazetteer';
 
 import { createPlaceSearch } from './placeSearch';
 
-const searchPlaces = createPlaceSearch(loadGazetteer(), BUNDLED_STATIONS);
+let searchPlaces;
+
+beforeAll(async () => {
+  searchPlaces = await createPlaceSearch(loadGazetteer(), BUNDLED_STATIONS, async () => {});
+});
 
 describe('place search', () => {
   it.each([
@@ -20,14 +24,15 @@ describe('place search', () => {
     expect(searchPlaces(query)[0]).toMatchObject({ name, state });
   });
 
-  it('ranks a coastal town above a larger inland one', () => {
+  it('ranks a coastal town above a larger inland one', async () => {
     const town = { name: 'Salem', lat: 0, lon: 0 };
-    const search = createPlaceSearch(
+    const search = await createPlaceSearch(
       [
         { ...town, state: 'MA', population: 44_000, isCoastal: true },
         { ...town, state: 'OR', population: 175_000, isCoastal: false },
       ],
       [],
+      async () => {},
     );
     expect(search('salem').map(({ state }) => state)).toEqual(['MA', 'OR']);
   });

@@ -5,7 +5,7 @@ import type { Station } from '../station';
 import { getProminence, type GazetteerEntry } from './gazetteer';
 import { getStationFields } from './stationSearch';
 import { searchTable } from './textSearch';
-import { createTextTable, type SearchFields } from './textTable';
+import { createTextTableInBatches, type SearchFields, type YieldThread } from './textTable';
 
 export interface PlaceSearchResult extends Coordinates {
   kind: 'town' | 'waterbody' | 'station';
@@ -55,14 +55,18 @@ function createWaterbodyCandidates(stations: readonly Station[]): Candidate[] {
 }
 
 /** Most prominent first. The minor towns, which are most of `gazetteer`, are already in order. */
-function listCandidates(gazetteer: readonly GazetteerEntry[], stations: readonly Station[]) {
+function listCandidates(
+  gazetteer: readonly GazetteerEntry[],
+  waterbodies: Candidate[],
+  stations: readonly Station[],
+) {
   const getSortKey = (candidate: Pick<Candidate, 'population' | 'isCoastal'>) =>
     -getProminence(candidate);
   const majorTownCount = bisector(getSortKey).right(gazetteer, getSortKey(STATION_SIZE));
-  return sort(
-    createWaterbodyCandidates(stations).concat(gazetteer.slice(0, majorTownCount)),
-    getSortKey,
-  ).concat(stations.map(createStationCandidate), gazetteer.slice(majorTownCount));
+  return sort(waterbodies.concat(gazetteer.slice(0, majorTownCount)), getSortKey).concat(
+    stations.map(createStationCandidate),
+    gazetteer.slice(majorTownCount),
+  );
 }
 
 function getCandidateFields({ name, state, station }: Candidate): SearchFields {
@@ -77,12 +81,16 @@ function toResult({ kind, name, state, lat, lon, station }: Candidate): PlaceSea
  * Returns the function that searches towns, waterbodies and stations together.
  * `gazetteer` is sorted by descending prominence.
  */
-export function createPlaceSearch(
+export async function createPlaceSearch(
   gazetteer: readonly GazetteerEntry[],
   stations: readonly Station[],
-): PlaceSearch {
-  const candidates = listCandidates(gazetteer, stations);
-  const table = createTextTable(candidates.map(getCandidateFields));
+  yieldThread: YieldThread,
+): Promise<PlaceSearch> {
+  await yieldThread();
+  const waterbodies = createWaterbodyCandidates(stations);
+  await yieldThread();
+  const candidates = listCandidates(gazetteer, waterbodies, stations);
+  const table = await createTextTableInBatches(candidates, getCandidateFields, yieldThread);
   return (query) =>
     searchTable(table, query, MAX_RANKED_COUNT)
       .matches.flatMap(({ rowIndex, penalty }) => {

@@ -5,7 +5,15 @@ import { getStation } from '@test/fakes/stations';
 
 import { createStationSearch } from './stationSearch';
 
-const searchStations = createStationSearch(BUNDLED_STATIONS);
+function createSearch(stations) {
+  return createStationSearch(stations, async () => {});
+}
+
+let searchStations;
+
+beforeAll(async () => {
+  searchStations = await createSearch(BUNDLED_STATIONS);
+});
 
 function findIds(query) {
   return searchStations(query).stations.map((station) => station.id);
@@ -36,8 +44,8 @@ describe('matching', () => {
     expect(findIds(query)).toContain('1630000');
   });
 
-  it('matches the start of a word and not its middle', () => {
-    const search = createStationSearch([getStation('9449880')]);
+  it('matches the start of a word and not its middle', async () => {
+    const search = await createSearch([getStation('9449880')]);
     expect(search('fri').stations).toHaveLength(1);
     expect(search('day').stations).toHaveLength(0);
   });
@@ -55,8 +63,9 @@ describe('matching', () => {
     expect(searchStations(query)).toEqual({ stations: [], isCorrected: false });
   });
 
-  it('finds nothing in an empty catalog', () => {
-    expect(createStationSearch([])('boston').stations).toEqual([]);
+  it('finds nothing in an empty catalog', async () => {
+    const search = await createSearch([]);
+    expect(search('boston').stations).toEqual([]);
   });
 
   it('finds any station by its name', () => {
@@ -85,9 +94,9 @@ describe('ranking', () => {
     expect(findIds(query)[0]).toBe(expectedId);
   });
 
-  it('ranks a name match above a waterbody match', () => {
+  it('ranks a name match above a waterbody match', async () => {
     const station = getStation('9449880');
-    const search = createStationSearch([
+    const search = await createSearch([
       { ...station, id: 'A', name: 'Anchor Cove', waterbodyName: 'Zephyr Bay' },
       { ...station, id: 'B', name: 'North entrance, Zephyr Bay' },
       { ...station, id: 'C', name: 'Zephyr Point' },
@@ -126,9 +135,9 @@ describe('typo tolerance', () => {
     expect(searchStations('fridy harbor').isCorrected).toBe(true);
   });
 
-  it('adds no near match when the query matches as typed', () => {
+  it('adds no near match when the query matches as typed', async () => {
     const station = getStation('9449880');
-    const search = createStationSearch([
+    const search = await createSearch([
       { ...station, name: 'Bolton' },
       { ...station, name: 'Boston' },
     ]);
@@ -139,12 +148,13 @@ describe('typo tolerance', () => {
     expect(findIds('anapolus')).toEqual([]);
   });
 
-  it('does not correct a digit of an id', () => {
-    expect(createStationSearch([getStation('9449880')])('9449881').stations).toEqual([]);
+  it('does not correct a digit of an id', async () => {
+    const search = await createSearch([getStation('9449880')]);
+    expect(search('9449881').stations).toEqual([]);
   });
 
-  it('finds a station after any one letter of its name is replaced', () => {
-    const search = createStationSearch([getStation('9449880')]);
+  it('finds a station after any one letter of its name is replaced', async () => {
+    const search = await createSearch([getStation('9449880')]);
     fc.assert(
       fc.property(fc.nat(12), fc.stringMatching(/^[a-z]$/), (offset, letter) => {
         const query = 'friday harbor'.slice(0, offset) + letter + 'friday harbor'.slice(offset + 1);

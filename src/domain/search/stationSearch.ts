@@ -1,6 +1,6 @@
 import type { Station } from '../station';
 import { searchTable } from './textSearch';
-import { createTextTable, type SearchFields } from './textTable';
+import { createTextTableInBatches, type SearchFields, type YieldThread } from './textTable';
 
 interface StationSearchResult {
   /** Best match first. */
@@ -8,7 +8,7 @@ interface StationSearchResult {
   isCorrected: boolean;
 }
 
-type StationSearch = (query: string) => StationSearchResult;
+export type StationSearch = (query: string) => StationSearchResult;
 
 /** NOAA names a station by its site and then qualifies it: "Seattle (Madison St.), Elliott Bay". */
 export function getStationFields(station: Station): SearchFields {
@@ -24,8 +24,11 @@ export function getStationFields(station: Station): SearchFields {
 }
 
 /** Normalizes the text of `stations` once and returns the function that searches it. */
-export function createStationSearch(stations: readonly Station[]): StationSearch {
-  const table = createTextTable(stations.map(getStationFields));
+export async function createStationSearch(
+  stations: readonly Station[],
+  yieldThread: YieldThread,
+): Promise<StationSearch> {
+  const table = await createTextTableInBatches(stations, getStationFields, yieldThread);
   return (query) => {
     const { matches, isCorrected } = searchTable(table, query);
     return { stations: matches.flatMap(({ rowIndex }) => stations[rowIndex] ?? []), isCorrected };

@@ -22,6 +22,12 @@ export interface TextTable {
   rows: string[];
 }
 
+/** Resolves once waiting input and rendering have had the JavaScript thread. */
+export type YieldThread = () => Promise<void>;
+
+/** A batch of stations, which have the longest rows, takes about one frame on Hermes. */
+const BATCH_SIZE = 2000;
+
 function formatFields({ title, qualifier = '', keywords = '' }: SearchFields): string {
   return qualifier || keywords ? ` ${title} \t ${qualifier} \t ${keywords} ` : ` ${title} \t\t `;
 }
@@ -30,20 +36,40 @@ function formatState(state: string): string {
   return `${normalizeText(getStateName(state))} \t ${normalizeText(state)} `;
 }
 
-export function createTextTable(items: readonly SearchFields[]): TextTable {
+function createRows(items: readonly SearchFields[]): string[] {
   // One pass over all items takes a fraction of the time of one pass per item.
   const normalizedText = expandAbbreviations(foldText(items.map(formatFields).join('\n')));
   const stateTexts: Record<string, string> = {};
-  const rows = normalizedText.split('\n', items.length).map((row, rowIndex) => {
+  return normalizedText.split('\n', items.length).map((row, rowIndex) => {
     const state = items[rowIndex]?.state;
     return state ? row + (stateTexts[state] ??= formatState(state)) : row;
   });
+}
+
+function joinRows(rows: string[]): TextTable {
   return { text: rows.join('\n'), rows };
 }
 
+export function createTextTable(items: readonly SearchFields[]): TextTable {
+  return joinRows(createRows(items));
+}
+
+/** `createTextTable` for thousands of `items`. Awaits `yieldThread` before each batch. */
+export async function createTextTableInBatches<Item>(
+  items: readonly Item[],
+  getFields: (item: Item) => SearchFields,
+  yieldThread: YieldThread,
+): Promise<TextTable> {
+  const rows: string[] = [];
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    await yieldThread();
+    rows.push(...createRows(items.slice(start, start + BATCH_SIZE).map(getFields)));
+  }
+  return joinRows(rows);
+}
+
 export function selectRows({ rows }: TextTable, rowIndexes: number[]): TextTable {
-  const selectedRows = rowIndexes.map((rowIndex) => rows[rowIndex] ?? '');
-  return { text: selectedRows.join('\n'), rows: selectedRows };
+  return joinRows(rowIndexes.map((rowIndex) => rows[rowIndex] ?? ''));
 }
 
 /** A leading space slows a scan, but without it a short prefix occurs inside too many words. */
