@@ -61,7 +61,7 @@ describe('rows', () => {
 
   it('lists the 20 closest tide stations under Tides', async () => {
     await renderNearby();
-    await press(/Tides$/, 'radio');
+    await press('Station type: Tides', 'radio');
     await listStationCards('Nearby stations');
     expect(screen.getAllByLabelText('Tide station')).toHaveLength(20);
     expect(screen.queryByLabelText('Current station')).toBeNull();
