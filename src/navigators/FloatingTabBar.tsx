@@ -4,9 +4,12 @@ import { Pressable, View } from 'react-native';
 
 import { FadeInView } from '@/components/ui/FadeInView';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { PageFade } from '@/components/ui/PageFade';
 import { getTabProps } from '@/components/ui/tabProps';
 import { Text, type TextColor } from '@/components/ui/Text';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/hooks/useBottomClearance';
+
+const FADE_OVERHANG = 14;
 
 interface TabAppearance {
   icon: IconName;
@@ -25,8 +28,7 @@ const TAB_APPEARANCES: Record<string, TabAppearance> = {
   Settings: { icon: 'cog-outline', color: 'slack', activeClassName: 'border-slack/50 bg-slack/10' },
 };
 
-export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
-  const bottom = useTabBarOffset();
+function TabPill({ state, navigation, bottom }: BottomTabBarProps & { bottom: number }) {
   return (
     <View
       role="tablist"
@@ -62,5 +64,17 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
         );
       })}
     </View>
+  );
+}
+
+export function FloatingTabBar(props: BottomTabBarProps) {
+  const bottom = useTabBarOffset();
+  // The map fills the screen, while a list fades out behind the bar.
+  const hasFade = props.state.routes[props.state.index]?.name !== 'Map';
+  return (
+    <>
+      {hasFade && <PageFade height={bottom + TAB_BAR_HEIGHT + FADE_OVERHANG} />}
+      <TabPill {...props} bottom={bottom} />
+    </>
   );
 }

@@ -1,12 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '@/contexts/ThemeProvider';
+import { PageFade } from '@/components/ui/PageFade';
 import type { Sky } from '@/domain/sky';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { withOpacity } from '@/theme/palettes';
 
 import { CoastScene } from './CoastScene';
 
@@ -25,7 +23,6 @@ interface SceneHeaderProps {
 
 /** The illustrated coast, as high as its children, from the top edge of the screen. */
 export function SceneHeader({ sky, waterLevel = 0.6, children }: SceneHeaderProps) {
-  const { background } = useTheme().colors;
   const insets = useSafeAreaInsets();
   const [size, onLayout] = useLayoutSize({ width: useWindowDimensions().width, height: 0 });
 
@@ -41,11 +38,7 @@ export function SceneHeader({ sky, waterLevel = 0.6, children }: SceneHeaderProp
             minLuminaryY={insets.top + TOP_BAR_CLEARANCE}
           />
         )}
-        <LinearGradient
-          colors={[withOpacity(background, 0), withOpacity(background, 0.75), background]}
-          locations={[0, 0.55, 0.96]}
-          style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: FADE_HEIGHT }}
-        />
+        <PageFade height={FADE_HEIGHT} />
       </View>
       {children}
     </View>
