@@ -77,6 +77,13 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     rules: {
       'no-restricted-imports': restrictImports([]),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value="expo-haptics"]',
+          message: 'Use services/haptics, which works without the VIBRATE permission.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         { name: 'crypto', message: MISSING_ON_HERMES },
@@ -94,5 +101,6 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/services/haptics.ts'], rules: { 'no-restricted-syntax': 'off' } },
   ...LAYERS.map(createLayerConfig),
 ]);

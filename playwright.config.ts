@@ -10,6 +10,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   workers: '75%',
   fullyParallel: true,
+  // The report lists a test that passes on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },

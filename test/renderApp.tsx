@@ -18,9 +18,6 @@ import { createFakeShareSheet } from './fakes/shareSheet';
 import { createFakeStorage } from './fakes/storage';
 import { createFakeTileReader } from './fakes/tileReader';
 
-// jest-expo's mock of the native module lacks Android's performHapticsAsync.
-jest.mock('expo-haptics');
-
 const SETTINGS_KEY = 'fairtide:settings';
 const SETTLE_ROUND_COUNT = 4;
 

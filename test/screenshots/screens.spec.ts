@@ -49,8 +49,9 @@ for (const { name, path, options = {}, prepare } of states) {
         await openApp(page, path, { ...options, settings: { ...options.settings, theme } });
         await prepare?.(page);
         // A sheet covers the dev strip.
-        if (await page.getByRole('dialog').isVisible())
+        if ((await page.locator('[aria-modal]').count()) > 0) {
           await page.setViewportSize({ width, height });
+        }
         const png = await page.screenshot({
           path: `${OUTPUT_DIRECTORY}/${width}/${theme}/${name}.png`,
           clip: { x: 0, y: 0, width, height },
