@@ -1,4 +1,7 @@
-import { addMonths, endOfMonth, lightFormat, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getMoonPhase, getSunTimes, type MoonPhase, type SunTimes } from './astronomy';
 import type { StationVariant } from './station';

@@ -1,12 +1,10 @@
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  isValid,
-  lightFormat,
-  parseISO,
-} from 'date-fns';
-import { fromZonedTime } from 'date-fns-tz';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

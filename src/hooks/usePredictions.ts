@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type QueryState } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryState } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useDependencies } from '@/contexts/DependencyProvider';
@@ -16,6 +15,7 @@ import {
 
 import { useCachedPredictions } from './useCachedPredictions';
 import { useDeviceTimeZone } from './useCurrentTime';
+import { useIsHidden } from './useIsHidden';
 
 interface PredictionQuery extends StationVariant {
   /** The dates to request. */
@@ -74,7 +74,6 @@ export function usePredictions({
 }: PredictionQuery): PredictionResult {
   const { predictionSource, networkMonitor, clock } = useDependencies();
   const deviceTimeZone = useDeviceTimeZone();
-  const isFocused = useIsFocused();
   const cache = useCachedPredictions({ station, variant }, timeZone);
   const cached =
     cache.cached &&
@@ -88,8 +87,14 @@ export function usePredictions({
   const needsCurve = needsEvents && includesCurve && hasPublishedCurve({ station, variant });
   const range = getCoveringRange(dateRange, [station.timeZone, deviceTimeZone]);
 
+  const eventsKey = ['events', station.id, variant, range];
+  const hasFetchedEvents = useQueryClient().getQueryData(eventsKey) !== undefined;
+  const maySendRequest = needsCurve || (needsEvents && !hasFetchedEvents);
+
   // A row on a hidden screen sends no request, and cancels one that is still queued.
-  const rowOptions = priority === 'row' && { subscribed: isFocused, retryOnMount: isRowRetryDue };
+  const isRow = priority === 'row';
+  const isHiddenRow = useIsHidden(isRow && maySendRequest);
+  const rowOptions = isRow && { subscribed: !isHiddenRow, retryOnMount: isRowRetryDue };
 
   function createRequest(signal: AbortSignal): PredictionRequest {
     if (!networkMonitor.isOnline()) {
@@ -99,7 +104,7 @@ export function usePredictions({
   }
 
   const eventsQuery = useQuery({
-    queryKey: ['events', station.id, variant, range],
+    queryKey: eventsKey,
     queryFn: async ({ signal }) => ({
       events: await predictionSource.fetchEvents(createRequest(signal)),
       fetchedAtMs: clock.getTimeMs(),

@@ -25,7 +25,10 @@ export function NearbyScreen() {
 
   // The filter applies before the limit, so each chip lists the 20 closest of its type.
   const stations = useMemo(
-    () => catalog.stations.filter(({ type }) => stationType === null || type === stationType),
+    () =>
+      stationType === null
+        ? catalog.stations
+        : catalog.stations.filter(({ type }) => type === stationType),
     [catalog, stationType],
   );
   const rows = useMemo(() => {

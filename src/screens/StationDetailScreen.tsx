@@ -1,5 +1,6 @@
 import { useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { createStore } from 'zustand';
 
 import { createCursorStore } from '@/components/chart/cursorStore';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
@@ -40,7 +41,7 @@ function StationDetail({ link, highlight }: { link: StationLink; highlight: Time
     priority: 'screen',
   });
   const [cursorStore] = useState(createCursorStore);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const [isScrolledStore] = useState(() => createStore(() => false));
   const scrollRef = useRef<ScrollView>(null);
   const bottomClearance = useBottomClearance();
   useRecordRecent(station.id);
@@ -59,7 +60,7 @@ function StationDetail({ link, highlight }: { link: StationLink; highlight: Time
       <StationTopBar
         station={station}
         fetchedAtMs={loaded?.fetchedAtMs ?? null}
-        isScrolled={isScrolled}
+        isScrolledStore={isScrolledStore}
         onShowToday={date === today ? null : () => showDate(today)}
       >
         <ShareDayButton {...day} timeline={timeline} />
@@ -70,7 +71,9 @@ function StationDetail({ link, highlight }: { link: StationLink; highlight: Time
         bounces={false}
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
+        onScroll={({ nativeEvent }) =>
+          isScrolledStore.setState(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
+        }
       >
         <StationScene station={station} timeline={timeline}>
           <View className="gap-4 px-4 pb-2.5 pt-16">

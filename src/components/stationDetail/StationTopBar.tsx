@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore, type StoreApi } from 'zustand';
 
 import { SceneStatusBar } from '@/components/scene/SceneStatusBar';
 import { BackButton } from '@/components/ui/BackButton';
@@ -36,8 +37,11 @@ function UpdatedStamp({ station, fetchedAtMs }: { station: Station; fetchedAtMs:
 interface StationTopBarProps {
   station: Station;
   fetchedAtMs: number | null;
-  /** The page has scrolled under the bar, which then becomes opaque and names the station. */
-  isScrolled: boolean;
+  /**
+   * True once the page has scrolled under the bar, which then becomes opaque and names the station.
+   * A store, so that the start of a scroll renders only the bar.
+   */
+  isScrolledStore: StoreApi<boolean>;
   /** Null while today is shown. */
   onShowToday: (() => void) | null;
   /** Buttons at the right. */
@@ -47,10 +51,11 @@ interface StationTopBarProps {
 export function StationTopBar({
   station,
   fetchedAtMs,
-  isScrolled,
+  isScrolledStore,
   onShowToday,
   children,
 }: StationTopBarProps) {
+  const isScrolled = useStore(isScrolledStore);
   const insets = useSafeAreaInsets();
   return (
     <View

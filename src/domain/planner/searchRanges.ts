@@ -1,4 +1,5 @@
-import { isWeekend, parseISO } from 'date-fns';
+import { isWeekend } from 'date-fns/isWeekend';
+import { parseISO } from 'date-fns/parseISO';
 
 import { listDaylightRanges, type Observer } from '../astronomy';
 import { getCalendarDate, getDayRange, listDates, type TimeRange } from '../time';
