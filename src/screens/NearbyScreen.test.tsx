@@ -121,6 +121,25 @@ describe('requests', () => {
     expect(predictionSource.requests).toEqual([]);
   });
 
+  it('cancels the pending requests when another tab opens', async () => {
+    const predictionSource = createFakePredictionSource();
+    predictionSource.suspend();
+    await renderNearby({ predictionSource });
+    await press('Settings', 'tab');
+    const abortStates = predictionSource.requests.map(({ signal }) => signal.aborted);
+    expect(new Set(abortStates)).toEqual(new Set([true]));
+  });
+
+  it('loads the canceled rows on return', async () => {
+    const predictionSource = createFakePredictionSource();
+    predictionSource.suspend();
+    await renderNearby({ predictionSource });
+    await press('Settings', 'tab');
+    predictionSource.resume();
+    await press('Home', 'tab');
+    expect(getCard().getByText('High 5:00 PM PDT · 6.6 ft')).toBeOnTheScreen();
+  });
+
   it('shows a dash for a failed row and recovers on pull to refresh', async () => {
     const predictionSource = createFakePredictionSource();
     predictionSource.failWith('timeout');
