@@ -53,7 +53,10 @@ test('the letter index lands on the first station of each letter', async ({ page
 test('a new search starts at the top of the results', async ({ page }) => {
   await page.getByRole('textbox').fill('se');
   await getRows(page).nth(3).hover();
+  const hoveredName = await getRows(page).nth(3).getAttribute('aria-label');
+  // mouse.wheel returns before the page has scrolled.
   await page.mouse.wheel(0, 3000);
+  await expect(page.getByRole('button', { name: hoveredName })).not.toBeInViewport();
   await page.getByRole('textbox').fill('sea');
   await expect(getRows(page).filter({ hasText: '9447130' })).toBeInViewport();
 });
