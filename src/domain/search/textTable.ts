@@ -25,7 +25,7 @@ export interface TextTable {
 /** Resolves once waiting input and rendering have had the JavaScript thread. */
 export type YieldThread = () => Promise<void>;
 
-/** A batch of stations, which have the longest rows, takes about one frame on Hermes. */
+/** Smaller batches free the thread sooner, but each yield can cost a frame of waiting. */
 const BATCH_SIZE = 2000;
 
 function formatFields({ title, qualifier = '', keywords = '' }: SearchFields): string {
