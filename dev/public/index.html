@@ -18,6 +18,13 @@
       #root {
         display: flex;
       }
+      /* React Native for Web ignores selectionColor, and Tailwind's reset grays an empty field. */
+      ::selection {
+        background: rgb(var(--color-primary) / 0.6);
+      }
+      html body :placeholder-shown {
+        color: rgb(var(--color-text));
+      }
     </style>
   </head>
   <body>

@@ -36,7 +36,7 @@ export function DisclaimerScreen() {
       <SceneStatusBar />
       <SceneHeader sky={SUNSET_SKY}>
         <View
-          className="items-center justify-center px-4 pb-44 pt-6"
+          className="items-center justify-center px-4 pb-48 pt-4"
           style={{ minHeight: windowHeight * 0.48 }}
         >
           <Text role="heading" variant="brand" color="onScene">

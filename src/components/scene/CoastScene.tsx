@@ -1,12 +1,11 @@
 import { memo, useId } from 'react';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { useTheme } from '@/contexts/ThemeProvider';
 import type { Sky } from '@/domain/sky';
-import { NIGHT_RED_SCENE_PALETTE, SCENE_PALETTES } from '@/theme/scenePalettes';
 
 import { Headland } from './Headland';
 import { LUMINARY_X, SceneSky } from './SceneSky';
+import { useScenePalette } from './useScenePalette';
 
 /** The width for which the hill and wave paths are drawn. */
 const DESIGN_WIDTH = 390;
@@ -26,14 +25,13 @@ interface CoastSceneProps {
 export const CoastScene = memo(function CoastScene(props: CoastSceneProps) {
   const { width, height, sky, waterLevel, minLuminaryY } = props;
   const waterId = useId();
-  const isNightRed = useTheme().name === 'nightRed';
-  const palette = isNightRed ? NIGHT_RED_SCENE_PALETTE : SCENE_PALETTES[sky.phase];
+  const palette = useScenePalette(sky);
   const horizonY = height - WATER_HEIGHT;
   const waterlineY = horizonY + 44 - waterLevel * TIDE_TRAVEL;
   const scale = `scale(${width / DESIGN_WIDTH} 1)`;
 
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width} height={height} style={{ position: 'absolute' }}>
       <Defs>
         <LinearGradient id={waterId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={palette.water[0]} />

@@ -28,8 +28,8 @@ const BAR_HEIGHT = 46;
 const MAX_FONT_SCALE = 1.2;
 
 const EXTREME_NAMES = {
-  tide: { max: 'highest', min: 'lowest' },
-  current: { max: 'strongest flood', min: 'strongest ebb' },
+  tide: { max: 'highest', min: 'lowest', both: 'highest and lowest' },
+  current: { max: 'strongest flood', min: 'strongest ebb', both: 'strongest flood and ebb' },
 };
 
 interface RangeBarProps {
@@ -100,7 +100,7 @@ export function DayStrip({ station, date, predictions, onChangeDate }: DayStripP
           : `${formatDate(dateRange.fromDate, 'monthDay')} – ${formatDate(dateRange.toDate, 'monthDay')}`}
       </SectionTitle>
       <Text variant="caption" color="textSecondary" className="-mt-3 px-1">
-        Each day’s {names.max} and {names.min}, in {formatter.unit}
+        Each day’s {names.both}, in {formatter.unit}
       </Text>
       <ScrollView
         ref={scrollRef}

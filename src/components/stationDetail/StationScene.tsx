@@ -1,12 +1,12 @@
 import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { SceneHeader } from '@/components/scene/SceneHeader';
-import { getSky } from '@/domain/sky';
 import type { Station } from '@/domain/station';
 import { getValueAt, type Timeline } from '@/domain/timeline';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { usePresentSky } from '@/hooks/usePresentSky';
 
 function getWaterLevel(timeline: Timeline, timeMs: number): number | undefined {
   const heightM = getValueAt(timeline, timeMs);
@@ -23,7 +23,7 @@ interface StationSceneProps {
 /** The scene with the present sky at the station, and at a tide station its present water level. */
 export function StationScene({ station, timeline, children }: StationSceneProps) {
   const nowMs = useCurrentTime();
-  const sky = useMemo(() => getSky(station, nowMs), [station, nowMs]);
+  const sky = usePresentSky(station);
   const waterLevel =
     timeline && station.type === 'tide' ? getWaterLevel(timeline, nowMs) : undefined;
   return (

@@ -1,10 +1,10 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore, type StoreApi } from 'zustand';
 
 import { SceneStatusBar } from '@/components/scene/SceneStatusBar';
+import { useScenePalette } from '@/components/scene/useScenePalette';
 import { BackButton } from '@/components/ui/BackButton';
 import { Text } from '@/components/ui/Text';
 import type { Station } from '@/domain/station';
@@ -12,6 +12,7 @@ import { getCalendarDate } from '@/domain/time';
 import { formatDate } from '@/domain/timeFormat';
 import { useToday } from '@/hooks/useCurrentTime';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { usePresentSky } from '@/hooks/usePresentSky';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
 
 function UpdatedStamp({ station, fetchedAtMs }: { station: Station; fetchedAtMs: number }) {
@@ -38,7 +39,7 @@ interface StationTopBarProps {
   station: Station;
   fetchedAtMs: number | null;
   /**
-   * True once the page has scrolled under the bar, which then becomes opaque and names the station.
+   * True once the page has scrolled under the bar, which then takes the sky's color and names the station.
    * A store, so that the start of a scroll renders only the bar.
    */
   isScrolledStore: StoreApi<boolean>;
@@ -57,23 +58,21 @@ export function StationTopBar({
 }: StationTopBarProps) {
   const isScrolled = useStore(isScrolledStore);
   const insets = useSafeAreaInsets();
+  const [skyColor] = useScenePalette(usePresentSky(station)).sky;
   return (
     <View
-      className={clsx(
-        'absolute inset-x-0 top-0 z-10 border-b',
-        isScrolled ? 'border-border bg-background' : 'border-transparent bg-transparent',
-      )}
-      style={{ paddingTop: insets.top }}
+      className="absolute inset-x-0 top-0 z-10"
+      style={{ paddingTop: insets.top, backgroundColor: isScrolled ? skyColor : undefined }}
     >
-      {!isScrolled && <SceneStatusBar />}
-      <View className="h-[60px] flex-row items-center gap-2 px-4">
+      <SceneStatusBar />
+      <View className="h-[60px] flex-row items-center gap-1.5 px-4">
         <BackButton variant="overlay" />
         {onShowToday && (
           <Pressable
             role="button"
             aria-label="Go to today"
             onPress={onShowToday}
-            className="h-11 justify-center rounded-full border border-on-scene/30 bg-scrim/60 px-3 active:opacity-60"
+            className="h-11 justify-center rounded-full border border-on-scene/30 bg-scrim/60 px-2.5 active:opacity-60"
           >
             <Text variant="caption" weight="semibold" color="onScene" maxFontSizeMultiplier={1.2}>
               Today
@@ -82,11 +81,19 @@ export function StationTopBar({
         )}
         <View className="flex-1">
           {isScrolled ? (
-            <Text variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+            <Text variant="rowTitle" color="onScene" numberOfLines={2} maxFontSizeMultiplier={1.2}>
               {station.name}
             </Text>
           ) : (
-            fetchedAtMs !== null && <UpdatedStamp station={station} fetchedAtMs={fetchedAtMs} />
+            fetchedAtMs !== null && (
+              // The fill keeps stars out from behind the text.
+              <View
+                className="self-end rounded-xl px-1.5 py-0.5"
+                style={{ backgroundColor: skyColor }}
+              >
+                <UpdatedStamp station={station} fetchedAtMs={fetchedAtMs} />
+              </View>
+            )
           )}
         </View>
         {children}

@@ -16,7 +16,7 @@ export function BlurCard({ className, children, ...props }: ViewProps) {
       {name !== 'nightRed' && (
         <BlurView intensity={24} tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
       )}
-      <View className={clsx('absolute inset-0', isDark ? 'bg-background/50' : 'bg-surface/70')} />
+      <View className={clsx('absolute inset-0', isDark ? 'bg-background/50' : 'bg-surface/80')} />
       {children}
     </View>
   );

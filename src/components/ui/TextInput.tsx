@@ -20,7 +20,7 @@ export function TextInput({ className, ...props }: TextInputProps) {
       selectionHandleColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
-      className={clsx('text-text outline-none placeholder:text-text-secondary', className)}
+      className={clsx('text-text outline-none', className)}
       {...props}
     />
   );
