@@ -27,7 +27,7 @@ describe('createOffsetClock', () => {
     const systemClock = createFakeClock();
     const listener = jest.fn();
     createOffsetClock(store, systemClock).subscribe(listener);
-    systemClock.advance(60_000);
+    systemClock.advanceTime(60_000);
     store.setState({ clockOffsetMs: 1000 });
     store.setState({ locationState: 'denied' });
     store.setState({ isOffline: true });

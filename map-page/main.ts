@@ -79,7 +79,7 @@ function handleMessage(message: AppMessage): void {
 }
 
 map.on('moveend', () => {
-  stationLayer.update();
+  stationLayer.updateMarkers();
   const { lat, lng } = map.getCenter();
   const camera = { center: { lat, lon: lng }, zoom: map.getZoom() };
   sendMessage({ type: 'viewportChange', camera, bounds: getPaddedBounds(map) });

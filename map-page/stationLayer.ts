@@ -14,7 +14,7 @@ const MIN_ZOOM_STEP = 2;
 interface StationLayer {
   setStations(stations: MapStation[]): void;
   /** Adds and removes markers to match the view. */
-  update(): void;
+  updateMarkers(): void;
   listPositions(): LatLng[];
 }
 
@@ -54,7 +54,7 @@ export function createStationLayer(map: LeafletMap): StationLayer {
     }
   }
 
-  function update(): void {
+  function updateMarkers(): void {
     showClusters(listClusters(getPaddedBounds(map), map.getZoom()));
   }
 
@@ -63,9 +63,9 @@ export function createStationLayer(map: LeafletMap): StationLayer {
       // A new index reuses cluster keys for other clusters.
       showClusters([]);
       listClusters = createClusterIndex(stations);
-      update();
+      updateMarkers();
     },
-    update,
+    updateMarkers,
     listPositions: () => [...markersByKey.values()].map((marker) => marker.getLatLng()),
   };
 }

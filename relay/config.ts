@@ -11,7 +11,7 @@ export interface RelayConfig extends MailConfig {
   trustedProxyCount: number;
 }
 
-export interface ListenConfig {
+interface ListenConfig {
   port: number;
   /** Undefined listens on every interface. */
   host: string | undefined;

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { settle } from './renderApp';
+import { flushUpdates } from './renderApp';
 
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 5000 } } };
 
@@ -11,7 +11,7 @@ export async function listStationCards(listLabel) {
   fireEvent(list, 'contentSizeChange', 390, 5000);
   // FlatList renders 10 rows a batch, 50 ms apart.
   for (let batch = 0; batch < 3; batch += 1) await act(() => jest.advanceTimersByTimeAsync(60));
-  await settle();
+  await flushUpdates();
   return within(list)
     .queryAllByRole('button')
     .filter((button) => within(button).queryByLabelText(/^(Tide|Current) station$/));

@@ -19,7 +19,7 @@ import { createFakeStorage } from './fakes/storage';
 import { createFakeTileReader } from './fakes/tileReader';
 
 const SETTINGS_KEY = 'fairtide:settings';
-const SETTLE_ROUND_COUNT = 4;
+const FLUSH_ROUND_COUNT = 4;
 
 function createFakeDependencies() {
   return {
@@ -42,10 +42,10 @@ function createFakeDependencies() {
 }
 
 /** Runs `action`, then the promises and immediate timers that follow from it. Timers are fake. */
-export async function settle(action = () => {}) {
+export async function flushUpdates(action = () => {}) {
   await act(async () => void (await action()));
   // React flushes effects when act ends, and each round of effects can start another request.
-  for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) {
+  for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
     await act(() => jest.advanceTimersByTimeAsync(20));
   }
 }
@@ -62,7 +62,7 @@ export async function renderApp({ path = '', settings = {}, ...overrides } = {})
   }
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`fairtide://${path}`);
   render(<App dependencies={dependencies} />);
-  await settle();
+  await flushUpdates();
   return dependencies;
 }
 
@@ -75,7 +75,7 @@ export function restartApp(dependencies, path = '') {
 /** Delivers a link to the running app. */
 export function openLink(path) {
   const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
-  return settle(() => listener({ url: `fairtide://${path}` }));
+  return flushUpdates(() => listener({ url: `fairtide://${path}` }));
 }
 
 /** Finds a tab on either platform. On iOS it is a button with a label such as "Map, tab, 2 of 4". */
@@ -86,9 +86,9 @@ export function getTab(name, options = {}) {
 }
 
 /** Presses the only visible control with this role and accessible name. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   const control = role === 'tab' ? getTab(name) : screen.getByRole(role, { name });
-  await settle(() => fireEvent.press(control));
+  await flushUpdates(() => fireEvent.press(control));
 }
 
 /** The accessible text of each row of the station screen's table. */

@@ -24,7 +24,7 @@ function createRecord(id, fields = {}) {
   };
 }
 
-function build({ records = [createRecord('A')], countryCode = 'US', ...sources } = {}) {
+function buildTestCatalog({ records = [createRecord('A')], countryCode = 'US', ...sources } = {}) {
   return buildCatalog({
     records,
     noaaStates: [{ id: 'A', state: 'NY' }],
@@ -43,7 +43,7 @@ describe('buildCatalog', () => {
   it('sorts by name without regard to case, accents and leading punctuation', () => {
     const names = ['(Old) Pier', 'Zeke', 'Élan', 'eagle', 'Fox'];
     const records = names.map((name, index) => createRecord(`S${index}`, { name }));
-    expect(build({ records }).map(({ name }) => name)).toEqual([
+    expect(buildTestCatalog({ records }).map(({ name }) => name)).toEqual([
       'eagle',
       'Élan',
       'Fox',
@@ -53,21 +53,23 @@ describe('buildCatalog', () => {
   });
 
   it('assigns the sector that contains the station', () => {
-    expect(build()[0].uscgSector).toBe('West');
+    expect(buildTestCatalog()[0].uscgSector).toBe('West');
   });
 
   it('assigns the nearest sector to a U.S. station outside every polygon', () => {
-    expect(build({ records: [createRecord('A', { lon: -72.1 })] })[0].uscgSector).toBe('East');
+    expect(buildTestCatalog({ records: [createRecord('A', { lon: -72.1 })] })[0].uscgSector).toBe(
+      'East',
+    );
   });
 
   it('gives a foreign station no sector or state, even inside a polygon', () => {
-    expect(build({ countryCode: 'CA' })).toMatchObject([
+    expect(buildTestCatalog({ countryCode: 'CA' })).toMatchObject([
       { uscgSector: 'Outside U.S. sectors', state: null },
     ]);
   });
 
   it("prefers the territory to NOAA's state", () => {
-    expect(build({ countryCode: 'VI' })[0].state).toBe('VI');
+    expect(buildTestCatalog({ countryCode: 'VI' })[0].state).toBe('VI');
   });
 
   it('takes a missing state from the nearest station', () => {
@@ -81,23 +83,25 @@ describe('buildCatalog', () => {
       { id: 'B', state: 'RI' },
       { id: 'C', state: '' },
     ];
-    expect(build({ records, noaaStates })[2].state).toBe('RI');
+    expect(buildTestCatalog({ records, noaaStates })[2].state).toBe('RI');
   });
 
   it('derives the sector from the corrected position', () => {
     const defects = [{ id: 'A', defect: 'position', corrected: { lat: 40.5, lon: -71.5 } }];
-    expect(build({ defects })).toMatchObject([{ lon: -71.5, uscgSector: 'East' }]);
+    expect(buildTestCatalog({ defects })).toMatchObject([{ lon: -71.5, uscgSector: 'East' }]);
   });
 
   it('applies a corrected state', () => {
-    expect(build({ defects: [{ id: 'A', defect: 'state', corrected: 'NJ' }] })[0].state).toBe('NJ');
+    expect(
+      buildTestCatalog({ defects: [{ id: 'A', defect: 'state', corrected: 'NJ' }] })[0].state,
+    ).toBe('NJ');
   });
 
   it('gives STND to a reference station with no published datum', () => {
-    expect(build()[0].datums).toEqual(['STND']);
+    expect(buildTestCatalog()[0].datums).toEqual(['STND']);
   });
 
   it('fails for a station with no time zone', () => {
-    expect(() => build({ timeZones: [] })).toThrow('no row for id "A"');
+    expect(() => buildTestCatalog({ timeZones: [] })).toThrow('no row for id "A"');
   });
 });

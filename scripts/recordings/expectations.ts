@@ -32,7 +32,7 @@ export interface Row {
   directionDeg?: number | null;
 }
 
-export type Expectation =
+type Expectation =
   { errorKind: PredictionErrorKind } | { rows: Row[]; isCurve: boolean; bin?: string };
 
 // A knot is 1,852 m per hour.

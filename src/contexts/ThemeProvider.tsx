@@ -9,7 +9,7 @@ import type { Settings } from '@/domain/settings';
 import { toCssVariables } from '@/theme/cssVariables';
 import { PALETTES, type Palette, type ThemeName } from '@/theme/palettes';
 
-export interface Theme {
+interface Theme {
   name: ThemeName;
   isDark: boolean;
   colors: Palette;

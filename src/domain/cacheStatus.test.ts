@@ -14,7 +14,7 @@ it.each([
   ['America/Los_Angeles', '2026-07-15', '2026-07-28'],
   ['America/New_York', '2026-07-16', '2026-07-28'],
   ['Pacific/Honolulu', '2026-07-15', '2026-07-27'],
-])('promises only whole days in %s', (timeZone, fromDate, toDate) => {
+])('reports only whole days in %s', (timeZone, fromDate, toDate) => {
   expect(getCachedDateRange(range, timeZone)).toEqual({ fromDate, toDate });
 });
 

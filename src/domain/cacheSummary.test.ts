@@ -7,7 +7,7 @@ function createCache(endTime) {
   return { records: [{ variant: 'MLLW', range, sizeBytes: 18_000 }] };
 }
 
-it('promises the earliest last date, and counts neither expired nor unsaved favorites', () => {
+it('reports the earliest last date, and counts neither expired nor unsaved favorites', () => {
   const stationIds = ['9449880', '9447130', '9444900', '9414290'];
   const favorites = stationIds.map((id) => ({ station: getStation(id), variant: 'MLLW' }));
   const caches = new Map([

@@ -19,7 +19,7 @@ export interface StationLink {
   date: CalendarDate | null;
 }
 
-export type StationLinkResult =
+type StationLinkResult =
   ({ status: 'valid' } & StationLink) | { status: 'invalid'; title: string; description: string };
 
 /** The route parameter that selects `variant` at `station`. */

@@ -5,7 +5,7 @@ import { createFakeClock } from '@test/fakes/clock';
 import { createFakeLocationProvider } from '@test/fakes/locationProvider';
 import { createFakeMapPage } from '@test/fakes/mapPage';
 import { createFakePredictionSource } from '@test/fakes/predictionSource';
-import { openLink, press, renderApp, restartApp, settle } from '@test/renderApp';
+import { openLink, pressControl, renderApp, restartApp, flushUpdates } from '@test/renderApp';
 import { renderAppOffline, renderAppWithFavorites } from '@test/renderFavoritesApp';
 
 const FRIDAY_HARBOR_FAVORITE = [['9449880']];
@@ -22,7 +22,7 @@ describe('rows', () => {
     await renderNearby(predictionSource);
     await openLink('settings');
     const failedCount = predictionSource.requests.length;
-    await settle(() => jest.advanceTimersByTime(delayMs));
+    await flushUpdates(() => jest.advanceTimersByTime(delayMs));
     await openLink('nearby');
     return predictionSource.requests.length - failedCount;
   }
@@ -43,8 +43,8 @@ describe('rows', () => {
 
   it('show the stored datum after another was picked offline', async () => {
     await renderAppOffline(FRIDAY_HARBOR_FAVORITE, 'station/9449880');
-    await press('Datum: MLLW');
-    await press(/^MSL/, 'radio');
+    await pressControl('Datum: MLLW');
+    await pressControl(/^MSL/, 'radio');
     await openLink('favorites');
     expect(screen.getByRole('button', { name: /Friday Harbor/ })).toHaveTextContent(
       /MLLW · Friday Harbor.*High 5:00 PM PDT · 6\.6\sft/,
@@ -60,7 +60,7 @@ describe('rows', () => {
     await page.sendMessage({ type: 'ready' });
     await page.sendMessage({ type: 'press', stationIds: ['9449880'] });
     await page.sendMessage({ type: 'anchorChange', anchor: { x: 200, y: 400 } });
-    await settle();
+    await flushUpdates();
     expect(screen.getByText('High 5:00 PM PDT · 3.3 ft · MSL')).toBeOnTheScreen();
   });
 });
@@ -85,9 +85,9 @@ it("offers the last cached day of Compare's axis zone offline", async () => {
   // It is July 17 in Honolulu and Washington, and July 18 on the device in New York.
   const clock = createFakeClock('2026-07-18T05:00Z');
   const dependencies = await renderAppWithFavorites([['1612340'], ['9449880']], { clock });
-  await settle(() => dependencies.networkMonitor.setOnline(false));
+  await flushUpdates(() => dependencies.networkMonitor.setOnline(false));
   await restartApp(dependencies, 'compare');
-  await press(/Choose a date/);
-  await press('Friday, July 31, 2026');
+  await pressControl(/Choose a date/);
+  await pressControl('Friday, July 31, 2026');
   expect(screen.getAllByRole('img', { name: /^Chart/ })).toHaveLength(2);
 });

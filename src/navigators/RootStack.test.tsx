@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createFakeStorage } from '@test/fakes/storage';
-import { getTab, openLink, press, renderApp, restartApp, settle } from '@test/renderApp';
+import {
+  getTab,
+  openLink,
+  pressControl,
+  renderApp,
+  restartApp,
+  flushUpdates,
+} from '@test/renderApp';
 
 const FIRST_LAUNCH = { settings: { disclaimerAcceptedAt: null } };
 
@@ -15,27 +22,27 @@ describe('disclaimer', () => {
 
   it('opens Home on Accept', async () => {
     await renderApp(FIRST_LAUNCH);
-    await press('Accept');
+    await pressControl('Accept');
     expect(getTab('Home', { selected: true })).toBeOnTheScreen();
   });
 
   it('stays accepted after a restart', async () => {
     const dependencies = await renderApp(FIRST_LAUNCH);
-    await press('Accept');
+    await pressControl('Accept');
     await restartApp(dependencies);
     expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
   });
 
   it('continues to the link that launched the app', async () => {
     await renderApp({ ...FIRST_LAUNCH, path: 'station/9449880' });
-    await press('Accept');
+    await pressControl('Accept');
     expect(screen.getByText('Tide · 9449880')).toBeOnTheScreen();
   });
 
   it('continues to a link that arrived while it was shown', async () => {
     await renderApp(FIRST_LAUNCH);
     await openLink('station/9449880');
-    await press('Accept');
+    await pressControl('Accept');
     expect(screen.getByText('Tide · 9449880')).toBeOnTheScreen();
   });
 });
@@ -65,13 +72,13 @@ describe('links', () => {
     const delayedUrl = new Promise((resolve) => setTimeout(resolve, 1000, 'fairtide://about'));
     jest.mocked(Linking.getInitialURL).mockReturnValueOnce(delayedUrl);
     await renderApp();
-    await settle(() => jest.advanceTimersByTimeAsync(1000));
+    await flushUpdates(() => jest.advanceTimersByTimeAsync(1000));
     expect(screen.getByText('About Fairtide')).toBeOnTheScreen();
   });
 
   it('leads back from a linked station to Home', async () => {
     await renderApp({ path: 'station/9449880' });
-    await press('Back');
+    await pressControl('Back');
     expect(getTab('Home', { selected: true })).toBeOnTheScreen();
   });
 });
@@ -83,6 +90,6 @@ it('offers a retry when the storage cannot be read at launch', async () => {
     .mockRejectedValue(new Error('Database is locked.'));
   await renderApp({ storage });
   readSpy.mockRestore();
-  await press('Try again');
+  await pressControl('Try again');
   expect(getTab('Home')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { BUNDLED_STATIONS } from '@/services/catalog/bundledStations';
-import { press, renderApp, settle } from '@test/renderApp';
+import { pressControl, renderApp, flushUpdates } from '@test/renderApp';
 import { renderAppOffline, renderAppWithFavorites } from '@test/renderFavoritesApp';
 
 // It is 11:00 AM PDT, at low water and the peak of the ebb.
@@ -13,12 +13,12 @@ const renderComparison = (pairs = FAVORITES) => renderAppWithFavorites(pairs, { 
 const getRow = (name) => screen.getByRole('button', { name });
 
 async function pressRepeatedly(name, pressCount) {
-  for (let index = 0; index < pressCount; index += 1) await press(name);
+  for (let index = 0; index < pressCount; index += 1) await pressControl(name);
 }
 
 it('opens from the Favorites tab and reads each station at the present time', async () => {
   await renderAppWithFavorites(FAVORITES, { path: 'favorites' });
-  await press(/^Compare/);
+  await pressControl(/^Compare/);
   expect(getRow(/Friday Harbor/)).toHaveTextContent(/MLLW0.0 ft/);
   expect(getRow(/Deception Pass/)).toHaveTextContent(/18 ft deep2.0 knEbbing/);
   expect(screen.getByText(/Not for primary navigation/)).toBeOnTheScreen();
@@ -46,20 +46,20 @@ it('moves one cursor for every station', async () => {
 it('leaves the cursor where a drag ends', async () => {
   await renderComparison();
   const dragStates = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: 0 }));
-  await settle(() => fireGestureHandler(getByGestureTestId('chart-cursor'), dragStates));
+  await flushUpdates(() => fireGestureHandler(getByGestureTestId('chart-cursor'), dragStates));
   expect(screen.getByText('12:00 AM PDT')).toBeOnTheScreen();
 });
 
 it('starts another date at midday', async () => {
   await renderComparison();
-  await press('Next day');
+  await pressControl('Next day');
   expect(screen.getByText('12:00 PM PDT')).toBeOnTheScreen();
 });
 
 it('opens a station on the chosen date', async () => {
   await renderComparison();
-  await press('Next day');
-  await press(/Deception Pass/);
+  await pressControl('Next day');
+  await pressControl(/Deception Pass/);
   expect(screen.getByRole('button', { name: /^Thu, Jul 16. Choose a date/ })).toBeOnTheScreen();
   expect(screen.getByText(/PUG1701/)).toBeOnTheScreen();
 });
@@ -70,7 +70,7 @@ it('requests only the rows near the screen when there are 200 favorites', async 
     .map(({ id }) => [id]);
   const { predictionSource } = await renderComparison(pairs);
   const requestCountBefore = predictionSource.requests.length;
-  await press('Previous day');
+  await pressControl('Previous day');
   const rowRequests = predictionSource.requests
     .slice(requestCountBefore)
     .filter(({ priority, resource }) => priority === 'row' && resource === 'events');
@@ -92,7 +92,7 @@ describe('without a connection', () => {
 
   it('says in each row that a date outside the cache is unavailable', async () => {
     await renderAppOffline(FAVORITES, 'compare');
-    await press('Previous day');
+    await pressControl('Previous day');
     expect(screen.getAllByText('Predictions unavailable offline')).toHaveLength(2);
   });
 });

@@ -6,7 +6,7 @@ import { serializeDocument } from '@/services/storage';
 import { createFakeNetworkMonitor } from '@test/fakes/networkMonitor';
 import { createFakeStorage } from '@test/fakes/storage';
 import { createFavoriteDocuments } from '@test/favoriteDocuments';
-import { press, renderApp, restartApp, settle } from '@test/renderApp';
+import { pressControl, renderApp, restartApp, flushUpdates } from '@test/renderApp';
 
 const FAVORITES_KEY = 'fairtide:favorites';
 
@@ -25,11 +25,11 @@ const listRowNames = () =>
 
 function performAction(name, actionName) {
   const row = screen.getByRole('button', { name });
-  return settle(() => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
+  return flushUpdates(() => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
 const pullToRefresh = () =>
-  settle(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  flushUpdates(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
 describe('the Favorites tab', () => {
   it('shows the offline badge and the last cached date in each row', async () => {
@@ -40,8 +40,8 @@ describe('the Favorites tab', () => {
 
   it('marks a favorite as expired after its last date', async () => {
     const { clock, networkMonitor } = await renderFavorites(['9449880']);
-    await settle(() => networkMonitor.setOnline(false));
-    await settle(() => clock.advance(14 * DAY_MS));
+    await flushUpdates(() => networkMonitor.setOnline(false));
+    await flushUpdates(() => clock.advanceTime(14 * DAY_MS));
     expect(screen.getByText('Expired')).toBeOnTheScreen();
     expect(screen.getByText('—')).toBeOnTheScreen();
   });
@@ -57,7 +57,7 @@ describe('the Favorites tab', () => {
     await renderFavorites();
     await performAction(/Friday Harbor/, 'remove');
     expect(listRowNames()).toEqual(['Seattle']);
-    await press('Undo');
+    await pressControl('Undo');
     expect(listRowNames()).toEqual(['Friday', 'Seattle']);
   });
 
@@ -84,7 +84,7 @@ describe('the Favorites tab', () => {
 
   it('lets the user remove a station that the catalog no longer lists', async () => {
     await renderFavorites(['0000000']);
-    await press('Remove Station 0000000');
+    await pressControl('Remove Station 0000000');
     expect(screen.getByText(/^No favorites yet/)).toBeOnTheScreen();
   });
 
@@ -100,7 +100,7 @@ describe('the Favorites tab', () => {
 it('refuses a star when there are 200 favorites', async () => {
   const stationIds = Array.from({ length: 200 }, (_, index) => `S${index}`);
   await renderFavorites(stationIds, { path: 'station/9449880' });
-  await press('Add to favorites');
+  await pressControl('Add to favorites');
   expect(screen.getByText(/^You have 200 favorites/)).toBeOnTheScreen();
 });
 
@@ -115,7 +115,7 @@ describe('the offline panel', () => {
   it('shows the progress of Refresh all', async () => {
     const { predictionSource } = await renderFavorites(undefined, { path: 'settings' });
     predictionSource.suspend();
-    await press('Refresh all');
+    await pressControl('Refresh all');
     expect(screen.getByText('Refreshing, 0 of 2 done')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Refresh all' })).toBeDisabled();
   });
@@ -125,7 +125,7 @@ describe('the offline panel', () => {
       path: 'settings',
     });
     predictionSource.failWith('timeout', 'curve');
-    await press('Refresh all');
+    await pressControl('Refresh all');
     expect(screen.getByText('NOAA did not answer')).toBeOnTheScreen();
     expect(screen.getByText('Updated')).toBeOnTheScreen();
   });

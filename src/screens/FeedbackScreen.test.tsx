@@ -2,25 +2,25 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeFeedbackClient } from '@test/fakes/feedbackClient';
 import { createFakeNetworkMonitor } from '@test/fakes/networkMonitor';
-import { openLink, press, renderApp, restartApp, settle } from '@test/renderApp';
+import { openLink, pressControl, renderApp, restartApp, flushUpdates } from '@test/renderApp';
 
 function renderForm(overrides = {}) {
   return renderApp({ path: 'feedback', ...overrides });
 }
 
 function typeMessage(text) {
-  return settle(() => fireEvent.changeText(screen.getByLabelText('Message'), text));
+  return flushUpdates(() => fireEvent.changeText(screen.getByLabelText('Message'), text));
 }
 
 async function sendMessage(text) {
   await typeMessage(text);
-  await press('Send');
+  await pressControl('Send');
 }
 
 describe('form', () => {
   it('sends the text with the selected category', async () => {
     const { feedbackClient } = await renderForm();
-    await press('Category: Idea', 'radio');
+    await pressControl('Category: Idea', 'radio');
     await sendMessage('Add a widget.');
     expect(feedbackClient.requests).toMatchObject([{ category: 'idea', text: 'Add a widget.' }]);
   });
@@ -48,7 +48,7 @@ describe('form', () => {
     const { storage } = await renderForm();
     await typeMessage('Add a widget.');
     storage.isFull = true;
-    await press('Send');
+    await pressControl('Send');
     expect(screen.getByText(/Couldn’t save your message/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Add a widget.');
   });
@@ -56,7 +56,7 @@ describe('form', () => {
   it('keeps the draft after leaving the screen', async () => {
     await renderForm();
     await typeMessage('Add a wid');
-    await press('Back');
+    await pressControl('Back');
     await openLink('feedback');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Add a wid');
   });
@@ -64,7 +64,7 @@ describe('form', () => {
   it('starts the next message empty', async () => {
     await renderForm();
     await sendMessage('Add a widget.');
-    await press('Write another');
+    await pressControl('Write another');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 });
@@ -82,7 +82,7 @@ describe('attached station', () => {
 
   it('omits a removed station', async () => {
     const { feedbackClient } = await renderForm({ path: 'feedback?stationId=9447130' });
-    await press('Remove station');
+    await pressControl('Remove station');
     await sendMessage('It was late.');
     expect(feedbackClient.requests).toMatchObject([{ stationId: null }]);
   });
@@ -103,7 +103,7 @@ describe('delivery status', () => {
   it('says that feedback is kept on the phone in a build without a relay', async () => {
     await renderForm({ feedbackClient: null });
     await typeMessage('Add a widget.');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('heading', { name: 'Kept on this phone' })).toBeOnTheScreen();
   });
 
@@ -113,7 +113,7 @@ describe('delivery status', () => {
     });
     await sendMessage('Add a widget.');
     expect(screen.getByText('Waiting')).toBeOnTheScreen();
-    await settle(() => networkMonitor.setOnline(true));
+    await flushUpdates(() => networkMonitor.setOnline(true));
     expect(screen.getByText('Sent')).toBeOnTheScreen();
   });
 });
@@ -125,14 +125,14 @@ describe('earlier messages', () => {
     });
     await sendMessage('Add a widget.');
     feedbackClient.getResult = () => 'sent';
-    await press('Try again');
+    await pressControl('Try again');
     expect(screen.getByText('Sent')).toBeOnTheScreen();
   });
 
   it('says when Try again fails', async () => {
     await renderForm({ feedbackClient: createFakeFeedbackClient('failed') });
     await sendMessage('Add a widget.');
-    await press('Try again');
+    await pressControl('Try again');
     expect(screen.getByText(/Still couldn’t send/)).toBeOnTheScreen();
   });
 
@@ -141,7 +141,7 @@ describe('earlier messages', () => {
     async (buttonName) => {
       await renderForm({ feedbackClient: createFakeFeedbackClient('rejected') });
       await sendMessage('Add a widget.');
-      await press(buttonName);
+      await pressControl(buttonName);
       expect(screen.getByLabelText('Message')).toHaveDisplayValue('Add a widget.');
       expect(screen.queryByText('Not accepted')).toBeNull();
     },
@@ -150,9 +150,9 @@ describe('earlier messages', () => {
   it('restores a deleted message on Undo', async () => {
     await renderForm();
     await sendMessage('Add a widget.');
-    await press('Delete message');
+    await pressControl('Delete message');
     expect(screen.queryByText('Add a widget.')).toBeNull();
-    await press('Undo');
+    await pressControl('Undo');
     expect(screen.getByText('Add a widget.')).toBeOnTheScreen();
   });
 });
@@ -180,7 +180,7 @@ describe('crash recovery', () => {
 
   it('returns to Home when the screen of the launch link throws', async () => {
     await renderCrash();
-    await press('Back to Home');
+    await pressControl('Back to Home');
     expect(screen.getByText('Nearby')).toBeOnTheScreen();
   });
 

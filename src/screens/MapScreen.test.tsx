@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLocationProvider, FRIDAY_HARBOR } from '@test/fakes/locationProvider';
 import { createFakeMapPage } from '@test/fakes/mapPage';
 import { getStation } from '@test/fakes/stations';
-import { openLink, press, renderApp, settle } from '@test/renderApp';
+import { openLink, pressControl, renderApp, flushUpdates } from '@test/renderApp';
 
 const KEY_WEST_VIEWPORT = {
   type: 'viewportChange',
@@ -21,7 +21,7 @@ async function renderMap(options = {}) {
 async function pressMarker(page, stationIds) {
   await page.sendMessage({ type: 'press', stationIds });
   await page.sendMessage({ type: 'anchorChange', anchor: { x: 200, y: 400 } });
-  await settle();
+  await flushUpdates();
 }
 
 describe('the page', () => {
@@ -90,7 +90,7 @@ describe('the page', () => {
     await page.failLoading();
     expect(screen.getByText('The map could not be opened')).toBeOnTheScreen();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('button', { name: 'Search for a place' })).toBeOnTheScreen();
   });
@@ -120,18 +120,20 @@ describe('the view', () => {
     await page.sendMessage({ type: 'touchStart' });
     page.messages.length = 0;
 
-    await press('Settings', 'tab');
-    await press('Map', 'tab');
+    await pressControl('Settings', 'tab');
+    await pressControl('Map', 'tab');
 
     expect(page.findLastMessage('camera')).toBeUndefined();
   });
 
   it('moves to a place that is searched for', async () => {
     const { page } = await renderMap();
-    await press('Search for a place');
-    await settle(() => fireEvent.changeText(screen.getByLabelText('Search places'), 'hagatna'));
+    await pressControl('Search for a place');
+    await flushUpdates(() =>
+      fireEvent.changeText(screen.getByLabelText('Search places'), 'hagatna'),
+    );
 
-    await press(/^Hagåtña, Guam/);
+    await pressControl(/^Hagåtña, Guam/);
 
     const expectedCenter = { lat: expect.closeTo(13.47, 1), lon: expect.closeTo(144.75, 1) };
     expect(page.findLastMessage('camera').camera.center).toEqual(expectedCenter);
@@ -159,7 +161,7 @@ describe('the controls', () => {
   it('hide one type of station', async () => {
     const { page } = await renderMap();
 
-    await press('Tides', 'checkbox');
+    await pressControl('Tides', 'checkbox');
 
     expect(page.findLastMessage('visibleTypes').stationTypes).toEqual(['current']);
   });
@@ -171,7 +173,7 @@ describe('the controls', () => {
     });
     const { page } = await renderMap({ locationProvider });
 
-    await press('Show my location');
+    await pressControl('Show my location');
 
     expect(page.findLastMessage('camera').camera.center).toEqual(FRIDAY_HARBOR);
   });
@@ -190,7 +192,7 @@ describe('the controls', () => {
   ])('explain a missing location for %j', async (locationOptions, expectedText) => {
     await renderMap({ locationProvider: createFakeLocationProvider(locationOptions) });
 
-    await press('Show my location');
+    await pressControl('Show my location');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -211,7 +213,7 @@ describe('the callout', () => {
     await pressMarker(page, ['8724369', '8724370']);
     expect(screen.getByRole('button', { name: /^Sawyer Key, inside/ })).toBeOnTheScreen();
 
-    await press(/^Sawyer Key, outside/);
+    await pressControl(/^Sawyer Key, outside/);
 
     expect(screen.getByText(/8724370/)).toBeOnTheScreen();
   });
@@ -239,7 +241,7 @@ describe('the station thumbnail', () => {
     const page = createFakeMapPage();
     await renderApp({ path: 'station/9449880', MapWebView: page.MapWebView });
 
-    await press('Show on map');
+    await pressControl('Show on map');
     await page.sendMessage({ type: 'ready' });
 
     expect(page.findLastMessage('selection').stations).toMatchObject([{ id: '9449880' }]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakePredictionSource } from '@test/fakes/predictionSource';
-import { press, renderApp } from '@test/renderApp';
+import { pressControl, renderApp } from '@test/renderApp';
 import { renderAppOffline } from '@test/renderFavoritesApp';
 
 const JULY_PATH = 'station/9449880/month?date=2026-07-01';
@@ -29,14 +29,14 @@ it('announces a day with one of the strongest currents', async () => {
 
 it('steps to the next month, and names both zones of a month in which DST ends', async () => {
   await renderApp({ path: 'station/9449880/month?date=2026-10-01' });
-  await press('Next month');
+  await pressControl('Next month');
   expect(screen.getByText('Sun, Nov 1')).toBeOnTheScreen();
   expect(screen.getByText('MLLW · Times in PDT, then PST')).toBeOnTheScreen();
 });
 
 it('opens a day', async () => {
   await renderApp({ path: JULY_PATH });
-  await press(/^Fri, Jul 3\./);
+  await pressControl(/^Fri, Jul 3\./);
   expect(screen.getByRole('button', { name: /^Fri, Jul 3. Choose a date/ })).toBeOnTheScreen();
 });
 
@@ -53,7 +53,7 @@ it('loads on Retry after a service error', async () => {
   predictionSource.failWith('service');
   await renderApp({ path: JULY_PATH, predictionSource });
   predictionSource.failWith(null);
-  await press('Retry');
+  await pressControl('Retry');
   expect(screen.getByText('Wed, Jul 1')).toBeOnTheScreen();
 });
 
@@ -67,7 +67,7 @@ describe('without a connection', () => {
 
   it('says that a month with no cached day is unavailable', async () => {
     await renderAppOffline([['9449880']], JULY_PATH);
-    await press('Next month');
+    await pressControl('Next month');
     expect(screen.getByText('Predictions unavailable offline')).toBeOnTheScreen();
   });
 });

@@ -6,7 +6,7 @@ import { createFakeLocationProvider, FRIDAY_HARBOR } from '@test/fakes/locationP
 import { createFakeNetworkMonitor } from '@test/fakes/networkMonitor';
 import { createFakePredictionSource } from '@test/fakes/predictionSource';
 import { listStationCards } from '@test/homeLists';
-import { openLink, press, renderApp, restartApp, settle } from '@test/renderApp';
+import { openLink, pressControl, renderApp, restartApp, flushUpdates } from '@test/renderApp';
 
 const FRIDAY_HARBOR_NAME = 'Friday Harbor, San Juan Island';
 const DENVER = { lat: 39.74, lon: -104.99 };
@@ -30,13 +30,13 @@ function getCard(name = FRIDAY_HARBOR_NAME) {
 }
 
 function pullToRefresh() {
-  return settle(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+  return flushUpdates(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
 }
 
 async function searchSeattle() {
-  await press('Search');
-  await settle(() => fireEvent.changeText(screen.getByLabelText('Search places'), 'seattle'));
-  await settle(() => fireEvent(screen.getByLabelText('Search places'), 'submitEditing'));
+  await pressControl('Search');
+  await flushUpdates(() => fireEvent.changeText(screen.getByLabelText('Search places'), 'seattle'));
+  await flushUpdates(() => fireEvent(screen.getByLabelText('Search places'), 'submitEditing'));
 }
 
 // The preset's font scale of 2 selects the compact header, which omits the time.
@@ -61,7 +61,7 @@ describe('rows', () => {
 
   it('lists the 20 closest tide stations under Tides', async () => {
     await renderNearby();
-    await press('Station type: Tides', 'radio');
+    await pressControl('Station type: Tides', 'radio');
     await listStationCards('Nearby stations');
     expect(screen.getAllByLabelText('Tide station')).toHaveLength(20);
     expect(screen.queryByLabelText('Current station')).toBeNull();
@@ -69,7 +69,7 @@ describe('rows', () => {
 
   it('opens the station of a row', async () => {
     await renderNearby();
-    await press(FRIDAY_HARBOR_NAME);
+    await pressControl(FRIDAY_HARBOR_NAME);
     expect(screen.getByRole('button', { name: 'Add to favorites' })).toBeOnTheScreen();
   });
 
@@ -81,7 +81,7 @@ describe('rows', () => {
 
   it('follows the clock after the app resumes past midnight', async () => {
     const { clock } = await renderNearby();
-    await settle(() => clock.setTime('2026-07-16T07:20:00Z'));
+    await flushUpdates(() => clock.setTime('2026-07-16T07:20:00Z'));
     expect(screen.getByText('Thu, Jul 16 · 12:20 AM PDT')).toBeOnTheScreen();
     expect(getCard().getByText('High 5:00 AM PDT · 6.6 ft')).toBeOnTheScreen();
   });
@@ -115,8 +115,8 @@ describe('requests', () => {
       permission: 'granted',
       positionResult,
     });
-    await press('Favorites', 'tab');
-    await settle(() => resolveFix({ status: 'found', position: FRIDAY_HARBOR }));
+    await pressControl('Favorites', 'tab');
+    await flushUpdates(() => resolveFix({ status: 'found', position: FRIDAY_HARBOR }));
     expect(screen.getByText('Near Friday Harbor, WA')).toBeOnTheScreen();
     expect(predictionSource.requests).toEqual([]);
   });
@@ -125,7 +125,7 @@ describe('requests', () => {
     const predictionSource = createFakePredictionSource();
     predictionSource.suspend();
     await renderNearby({ predictionSource });
-    await press('Settings', 'tab');
+    await pressControl('Settings', 'tab');
     const abortStates = predictionSource.requests.map(({ signal }) => signal.aborted);
     expect(new Set(abortStates)).toEqual(new Set([true]));
   });
@@ -134,9 +134,9 @@ describe('requests', () => {
     const predictionSource = createFakePredictionSource();
     predictionSource.suspend();
     await renderNearby({ predictionSource });
-    await press('Settings', 'tab');
+    await pressControl('Settings', 'tab');
     predictionSource.resume();
-    await press('Home', 'tab');
+    await pressControl('Home', 'tab');
     expect(getCard().getByText('High 5:00 PM PDT · 6.6 ft')).toBeOnTheScreen();
   });
 
@@ -153,7 +153,7 @@ describe('requests', () => {
 
   it('starts with catalog rows and cached events while every request hangs', async () => {
     const dependencies = await renderNearby({ path: 'station/9449880' });
-    await press('Add to favorites');
+    await pressControl('Add to favorites');
     dependencies.predictionSource.suspend();
     await restartApp(dependencies);
     expect(getCard().getByText('High 5:00 PM PDT · 6.6 ft')).toBeOnTheScreen();
@@ -167,7 +167,7 @@ describe('requests', () => {
 
   it('shows a favorite offline on its saved datum', async () => {
     const dependencies = await renderNearby({ path: 'station/9449880?datum=MSL' });
-    await press('Add to favorites');
+    await pressControl('Add to favorites');
     await restartApp({ ...dependencies, networkMonitor: createFakeNetworkMonitor(false) });
     expect(getCard().getByText(/· MSL ·/)).toBeOnTheScreen();
     expect(getCard().getByText('High 5:00 PM PDT · 3.3 ft')).toBeOnTheScreen();
@@ -188,16 +188,16 @@ describe('location', () => {
 
   it('does not repeat a dismissed prompt', async () => {
     const { clock, locationProvider } = await renderWithLocation({ permission: 'undetermined' });
-    await settle(() => clock.advance(MINUTE_MS));
+    await flushUpdates(() => clock.advanceTime(MINUTE_MS));
     await pullToRefresh();
-    await press('Recents', 'tab');
-    await press('Nearby', 'tab');
+    await pressControl('Recents', 'tab');
+    await pressControl('Nearby', 'tab');
     expect(locationProvider.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   it('asks again when the user presses "Turn on location"', async () => {
     await renderWithLocation({ permission: 'denied', promptResult: 'granted' });
-    await press('Turn on location');
+    await pressControl('Turn on location');
     expect(screen.getByText(FRIDAY_HARBOR_NAME)).toBeOnTheScreen();
   });
 
@@ -206,14 +206,14 @@ describe('location', () => {
     ['disabled services', { permission: 'granted', positionResult: { status: 'servicesOff' } }],
   ])('links to the system settings after %s', async (_, providerOptions) => {
     const { locationProvider } = await renderWithLocation(providerOptions);
-    await press('Open phone settings');
+    await pressControl('Open phone settings');
     expect(locationProvider.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
   it('notices a permission granted while the app was in the background', async () => {
     const { clock, locationProvider } = await renderWithLocation({ permission: 'blocked' });
     locationProvider.permission = 'granted';
-    await settle(() => clock.advance(0));
+    await flushUpdates(() => clock.advanceTime(0));
     expect(screen.getByText(FRIDAY_HARBOR_NAME)).toBeOnTheScreen();
   });
 
@@ -223,7 +223,7 @@ describe('location', () => {
       positionResult: { status: 'unavailable' },
     });
     locationProvider.positionResult = { status: 'found', position: FRIDAY_HARBOR };
-    await press('Try again');
+    await pressControl('Try again');
     expect(screen.getByText(FRIDAY_HARBOR_NAME)).toBeOnTheScreen();
   });
 
@@ -237,7 +237,7 @@ describe('location', () => {
   it('hides the rows of an old position while it waits for a new one', async () => {
     const { clock, locationProvider } = await renderNearby();
     locationProvider.positionResult = PENDING_FIX;
-    await settle(() => clock.advance(60 * MINUTE_MS));
+    await flushUpdates(() => clock.advanceTime(60 * MINUTE_MS));
     expect(screen.getByLabelText('Finding your location')).toBeOnTheScreen();
     expect(screen.queryByText(FRIDAY_HARBOR_NAME)).toBeNull();
   });
@@ -256,7 +256,7 @@ describe('place search', () => {
     await searchSeattle();
     expect(screen.queryByText(FRIDAY_HARBOR_NAME)).toBeNull();
 
-    await press('Use my location');
+    await pressControl('Use my location');
     expect(screen.getByText(FRIDAY_HARBOR_NAME)).toBeOnTheScreen();
   });
 
@@ -264,7 +264,7 @@ describe('place search', () => {
     await renderNearby();
     await searchSeattle();
     await openLink('settings');
-    await press('Home', 'tab');
+    await pressControl('Home', 'tab');
     expect(screen.getByText('Around Seattle, WA')).toBeOnTheScreen();
   });
 });

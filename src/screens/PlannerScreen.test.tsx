@@ -4,7 +4,7 @@ import { HOUR_MS } from '@/domain/time';
 import { createFakeClock } from '@test/fakes/clock';
 import { createFakeNetworkMonitor } from '@test/fakes/networkMonitor';
 import { createFakePredictionSource } from '@test/fakes/predictionSource';
-import { openLink, press, renderApp, restartApp, settle } from '@test/renderApp';
+import { openLink, pressControl, renderApp, restartApp, flushUpdates } from '@test/renderApp';
 import { renderAppOffline } from '@test/renderFavoritesApp';
 
 // It is Wednesday, July 15, 11:00 AM PDT. Lows are at 11:00 and highs at 5:00, AM and PM.
@@ -13,7 +13,7 @@ const MSL_PATH = 'station/9449880/planner?datum=MSL';
 const THURSDAY_RESULT = 'Thu, Jul 16, 8:00 AM – 2:00 PM';
 
 const getField = () => screen.getByLabelText(/^(Height|Speed under) \(/);
-const typeValue = (text) => settle(() => fireEvent.changeText(getField(), text));
+const typeValue = (text) => flushUpdates(() => fireEvent.changeText(getField(), text));
 const listResultLabels = () =>
   screen.getAllByRole('button', { name: /^\w{3}, / }).map((row) => row.props.accessibilityLabel);
 
@@ -43,27 +43,27 @@ describe('the default query', () => {
 describe('the results', () => {
   it('begin at the present minute as time passes', async () => {
     const { clock } = await renderApp({ path: MSL_PATH });
-    await settle(() => clock.advance(HOUR_MS));
+    await flushUpdates(() => clock.advanceTime(HOUR_MS));
     expect(listResultLabels()[0]).toMatch(/^Wed, Jul 15, 12:00 PM – 2:00 PM/);
     expect(screen.getByText('Now')).toBeOnTheScreen();
   });
 
   it('cross midnight without the daylight limit', async () => {
     await renderApp({ path: MSL_PATH });
-    await press('Daylight only', 'switch');
+    await pressControl('Daylight only', 'switch');
     expect(listResultLabels()[1]).toMatch(/^Wed, Jul 15, 8:00 PM – Thu 2:00 AM, 6 h/);
   });
 
   it('are limited to weekends', async () => {
     await renderApp({ path: MSL_PATH });
-    await press('Weekends only', 'switch');
+    await pressControl('Weekends only', 'switch');
     const weekdays = new Set(listResultLabels().map((label) => label.slice(0, 3)));
     expect(weekdays).toEqual(new Set(['Sat', 'Sun']));
   });
 
   it('give the highest water for a tide above a height', async () => {
     await renderApp({ path: MSL_PATH });
-    await press('Tide is: Above', 'radio');
+    await pressControl('Tide is: Above', 'radio');
     expect(listResultLabels()[0]).toBe(
       'Wed, Jul 15, 2:00 PM – 8:00 PM, 6 h, Highest 3.3 ft at 5:00 PM',
     );
@@ -71,7 +71,7 @@ describe('the results', () => {
 
   it('open their day with the interval highlighted', async () => {
     await renderApp({ path: MSL_PATH });
-    await press(new RegExp(`^${THURSDAY_RESULT}`));
+    await pressControl(new RegExp(`^${THURSDAY_RESULT}`));
     expect(screen.getByRole('button', { name: /^Thu, Jul 16. Choose a date/ })).toBeOnTheScreen();
     expect(screen.getByText(/MSL · Times in PDT/)).toBeOnTheScreen();
     expect(screen.getByTestId('chart-highlight')).toBeOnTheScreen();
@@ -88,7 +88,7 @@ describe('the results', () => {
     predictionSource.failWith('service', 'curve');
     await renderApp({ path: MSL_PATH, predictionSource });
     predictionSource.failWith(null);
-    await press('Load curve');
+    await pressControl('Load curve');
     expect(listResultLabels()[0]).not.toContain('Estimated');
   });
 });
@@ -96,7 +96,7 @@ describe('the results', () => {
 describe('the value', () => {
   it('is stepped', async () => {
     await renderApp({ path: MSL_PATH });
-    await press('Decrease height');
+    await pressControl('Decrease height');
     expect(getField()).toHaveDisplayValue('-0.5');
   });
 
@@ -109,14 +109,14 @@ describe('the value', () => {
   it('gets its sign from a button', async () => {
     await renderApp({ path: MSL_PATH });
     await typeValue('0.5');
-    await press('Change sign');
+    await pressControl('Change sign');
     expect(screen.getByText(/Tide below -0.5 ft MSL/)).toBeOnTheScreen();
   });
 
   it('keeps invalid text, names the cause and leaves the query unchanged', async () => {
     await renderApp({ path: MSL_PATH });
     await typeValue('500');
-    await press('Done');
+    await pressControl('Done');
     expect(getField()).toHaveDisplayValue('500');
     expect(screen.getByText('Enter a value from -100 to 100 ft.')).toBeOnTheScreen();
     expect(screen.getByText(/Tide below 0.0 ft MSL/)).toBeOnTheScreen();
@@ -125,7 +125,7 @@ describe('the value', () => {
   it('replaces invalid text on a step', async () => {
     await renderApp({ path: MSL_PATH });
     await typeValue('500');
-    await press('Increase height');
+    await pressControl('Increase height');
     expect(getField()).toHaveDisplayValue('0.5');
   });
 
@@ -141,7 +141,7 @@ describe('the value', () => {
     await typeValue('1.5');
     const [expectedTimes] = listResultLabels()[0].split(', Lowest');
     await openLink('settings');
-    await press('Height: m', 'radio');
+    await pressControl('Height: m', 'radio');
     await openLink(MSL_PATH);
     expect(getField()).toHaveDisplayValue('0.46');
     expect(listResultLabels()[0]).toContain(expectedTimes);
@@ -159,7 +159,7 @@ describe('no match', () => {
   it('offers a query that has results', async () => {
     await renderApp({ path: MSL_PATH });
     await typeValue('-5');
-    await press('Try tide below -3.2 ft MSL');
+    await pressControl('Try tide below -3.2 ft MSL');
     expect(getField()).toHaveDisplayValue('-3.2');
     expect(screen.getByText(/^30 results/)).toBeOnTheScreen();
   });
@@ -167,7 +167,7 @@ describe('no match', () => {
   it('says that a polar night has no daylight', async () => {
     const clock = createFakeClock('2026-12-05T18:00:00Z');
     await renderApp({ path: 'station/9497645/planner', clock });
-    await press('Daylight only', 'switch');
+    await pressControl('Daylight only', 'switch');
     expect(screen.getByText('There are no daylight hours in these days.')).toBeOnTheScreen();
   });
 });
@@ -185,7 +185,7 @@ describe('without a connection', () => {
 
   it('extends to 30 days when the connection returns', async () => {
     const { networkMonitor } = await renderOffline();
-    await settle(() => networkMonitor.setOnline(true));
+    await flushUpdates(() => networkMonitor.setOnline(true));
     expect(screen.getByText(/^60 results/)).toBeOnTheScreen();
   });
 
@@ -198,7 +198,7 @@ describe('without a connection', () => {
 describe('the calendar button', () => {
   it('shares the result as an iCalendar file', async () => {
     const { shareSheet } = await renderApp({ path: MSL_PATH });
-    await press(`Share as calendar file: ${THURSDAY_RESULT}`);
+    await pressControl(`Share as calendar file: ${THURSDAY_RESULT}`);
     expect(shareSheet.files).toEqual([
       expect.objectContaining({
         name: 'fairtide-9449880-2026-07-16.ics',
@@ -211,7 +211,7 @@ describe('the calendar button', () => {
   it('reports a share sheet that does not open', async () => {
     const { shareSheet } = await renderApp({ path: MSL_PATH });
     shareSheet.isFailing = true;
-    await press(`Share as calendar file: ${THURSDAY_RESULT}`);
+    await pressControl(`Share as calendar file: ${THURSDAY_RESULT}`);
     expect(screen.getByText('Couldn’t open sharing. Try again.')).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/domain/time';
 import { serializeDocument } from '@/services/storage';
 import { createFakeStorage } from '@test/fakes/storage';
-import { press, renderApp, restartApp, settle } from '@test/renderApp';
+import { pressControl, renderApp, restartApp, flushUpdates } from '@test/renderApp';
 
 const STATION_NAME = 'Friday Harbor, San Juan Island';
 
@@ -19,20 +19,20 @@ it('shows the empty state on a fresh install', async () => {
 
 it('shows the time since the last view', async () => {
   const { clock } = await renderAfterStationView();
-  await settle(() => clock.advance(12 * MINUTE_MS));
+  await flushUpdates(() => clock.advanceTime(12 * MINUTE_MS));
   expect(screen.getByText('12 min ago · Friday Harbor')).toBeOnTheScreen();
 });
 
 it('empties the list with Clear', async () => {
   await renderAfterStationView();
-  await press('Clear');
+  await pressControl('Clear');
   expect(screen.getByText('No recent stations')).toBeOnTheScreen();
 });
 
 it('restores the list with Undo', async () => {
   await renderAfterStationView();
-  await press('Clear');
-  await press('Undo');
+  await pressControl('Clear');
+  await pressControl('Undo');
   expect(screen.getByText(STATION_NAME)).toBeOnTheScreen();
 });
 

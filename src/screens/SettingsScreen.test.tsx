@@ -3,7 +3,7 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { Linking } from 'react-native';
 
 import { createFakeLocationProvider } from '@test/fakes/locationProvider';
-import { press, renderApp, restartApp } from '@test/renderApp';
+import { pressControl, renderApp, restartApp } from '@test/renderApp';
 
 it.each([
   ['Distance: km', /^0\.8 km N /],
@@ -11,15 +11,15 @@ it.each([
   ['Time zone: Device', 'High 8:00 PM EDT · 6.6 ft'],
 ])('applies "%s" to a screen that is already open', async (option, expectedText) => {
   await renderApp({ locationProvider: createFakeLocationProvider({ permission: 'granted' }) });
-  await press('Settings', 'tab');
-  await press(option, 'radio');
-  await press('Home', 'tab');
+  await pressControl('Settings', 'tab');
+  await pressControl(option, 'radio');
+  await pressControl('Home', 'tab');
   expect(screen.getAllByText(expectedText)[0]).toBeOnTheScreen();
 });
 
 it('keeps a unit after a restart', async () => {
   const dependencies = await renderApp({ path: 'settings' });
-  await press('Speed: m/s', 'radio');
+  await pressControl('Speed: m/s', 'radio');
   await restartApp(dependencies, 'settings');
   expect(screen.getByRole('radio', { name: 'Speed: m/s' })).toBeChecked();
 });
@@ -37,7 +37,7 @@ describe('the theme of native surfaces', () => {
 
   it('returns to the color scheme of the system', async () => {
     const { setColorScheme } = await renderApp({ path: 'settings', settings: { theme: 'dark' } });
-    await press('Theme: System', 'radio');
+    await pressControl('Theme: System', 'radio');
     expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
   });
 
@@ -53,14 +53,14 @@ describe('the theme of native surfaces', () => {
 
 it('opens the feedback form', async () => {
   await renderApp({ path: 'settings' });
-  await press(/^Send feedback/);
+  await pressControl(/^Send feedback/);
   expect(screen.getByRole('heading', { name: 'Feedback' })).toBeOnTheScreen();
 });
 
 describe('About', () => {
   it('shows the disclaimer and the version', async () => {
     await renderApp({ path: 'settings' });
-    await press(/^About and disclaimer/);
+    await pressControl(/^About and disclaimer/);
     expect(screen.getByText('Not for primary navigation')).toBeOnTheScreen();
     expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
   });
@@ -84,20 +84,20 @@ describe('About', () => {
 
   it('shows the text of the LGPL', async () => {
     await renderApp({ path: 'about' });
-    await press(/^GSHHG license/);
+    await pressControl(/^GSHHG license/);
     expect(screen.getByRole('heading', { name: '0. Additional Definitions.' })).toBeOnTheScreen();
   });
 
   it('shows the text of the GPL, which the LGPL incorporates', async () => {
     await renderApp({ path: 'about/license' });
-    await press('License: GPL 3', 'radio');
+    await pressControl('License: GPL 3', 'radio');
     expect(screen.getByText('END OF TERMS AND CONDITIONS')).toBeOnTheScreen();
   });
 
   it('names the address when no browser opens a link', async () => {
     jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No handler for the URL.'));
     await renderApp({ path: 'about' });
-    await press('NOAA Tides & Currents', 'link');
+    await pressControl('NOAA Tides & Currents', 'link');
     expect(screen.getByText('Couldn’t open https://tidesandcurrents.noaa.gov')).toBeOnTheScreen();
   });
 });

@@ -6,7 +6,7 @@ import { EventRow } from '@/components/stationDetail/EventRow';
 import { createFakeClock } from '@test/fakes/clock';
 import { createFakeNetworkMonitor } from '@test/fakes/networkMonitor';
 import { createFakePredictionSource } from '@test/fakes/predictionSource';
-import { listTableRows, press, renderApp, settle } from '@test/renderApp';
+import { listTableRows, pressControl, renderApp, flushUpdates } from '@test/renderApp';
 
 const TIDE_PATH = 'station/9449880';
 const ESTIMATE_LABEL = /^Estimated curve/;
@@ -18,14 +18,14 @@ function renderWithFailure(errorKind, resource = undefined) {
 }
 
 async function chooseDatum(datum) {
-  await press(/^Datum:/);
-  await press(new RegExp(`^${datum} `), 'radio');
+  await pressControl(/^Datum:/);
+  await pressControl(new RegExp(`^${datum} `), 'radio');
 }
 
 describe('requests', () => {
   it('sends two to open a station and none to step through 14 days', async () => {
     const { predictionSource } = await renderApp({ path: TIDE_PATH });
-    for (let step = 0; step < 13; step += 1) await press('Next day');
+    for (let step = 0; step < 13; step += 1) await pressControl('Next day');
     expect(screen.getByRole('button', { name: 'Tue, Jul 28. Choose a date' })).toBeOnTheScreen();
     expect(predictionSource.requests).toHaveLength(2);
   });
@@ -51,7 +51,7 @@ describe('requests', () => {
       );
     await renderApp({ path: TIDE_PATH, predictionSource: { ...source, fetchEvents } });
     await chooseDatum('MSL');
-    for (const respond of pendingResponses) await settle(respond);
+    for (const respond of pendingResponses) await flushUpdates(respond);
     expect(listTableRows()[0]).toBe('High, 5:00 AM PDT, 3.3 ft');
   });
 
@@ -77,8 +77,8 @@ describe('datums and bins', () => {
 
   it('check 7: picking bin 3 shows its speeds and its depth in the header', async () => {
     const { predictionSource } = await renderApp({ path: 'station/NYH1928' });
-    await press(/^Depth:/);
-    await press(/, Bin 3$/, 'radio');
+    await pressControl(/^Depth:/);
+    await pressControl(/, Bin 3$/, 'radio');
     expect(predictionSource.requests.at(-1).variant).toBe('3');
     expect(listTableRows()).toContain('Max flood, 8:00 AM EDT, 1.0 kn, 090°T');
     expect(screen.getByText('Current · NYH1928 · 35 ft deep')).toBeOnTheScreen();
@@ -109,7 +109,7 @@ describe('dates', () => {
   it('follows the clock past midnight', async () => {
     const clock = createFakeClock('2026-07-15T23:50-07:00');
     await renderApp({ path: TIDE_PATH, clock });
-    await settle(() => clock.setTime('2026-07-16T00:20-07:00'));
+    await flushUpdates(() => clock.setTime('2026-07-16T00:20-07:00'));
     expect(screen.getByText('Today, Jul 16')).toBeOnTheScreen();
     expect(screen.getByText('High in 4 h 40 min')).toBeOnTheScreen();
   });
@@ -123,22 +123,22 @@ describe('dates', () => {
 
   it('returns to today from another date', async () => {
     await renderApp({ path: `${TIDE_PATH}?date=2026-07-20` });
-    await press('Go to today');
+    await pressControl('Go to today');
     expect(screen.getByText('Today, Jul 15')).toBeOnTheScreen();
   });
 
   it('opens a date of another year from the calendar', async () => {
     await renderApp({ path: TIDE_PATH });
-    await press(/Choose a date/);
-    await press('Next year');
-    await press('Sunday, July 4, 2027');
+    await pressControl(/Choose a date/);
+    await pressControl('Next year');
+    await pressControl('Sunday, July 4, 2027');
     expect(screen.getByText('Jul 4, 2027')).toBeOnTheScreen();
     expect(listTableRows()).toHaveLength(4);
   });
 
   it('opens a date from the 14-day strip', async () => {
     await renderApp({ path: TIDE_PATH });
-    await press('Sat, Jul 18, highest 6.6 ft, lowest 0.0 ft');
+    await pressControl('Sat, Jul 18, highest 6.6 ft, lowest 0.0 ft');
     expect(screen.getByRole('button', { name: 'Sat, Jul 18. Choose a date' })).toBeOnTheScreen();
   });
 });
@@ -146,7 +146,7 @@ describe('dates', () => {
 describe('chart cursor', () => {
   function dragCursorToNoon() {
     const chartWidth = screen.UNSAFE_getByType(DaylightShading).props.scales.width;
-    return settle(() =>
+    return flushUpdates(() =>
       getByGestureTestId('chart-cursor').handlers.onUpdate({ x: chartWidth / 2 }),
     );
   }
@@ -183,14 +183,14 @@ describe('failures', () => {
   it('recovers on Retry', async () => {
     const { predictionSource } = await renderWithFailure('timeout');
     predictionSource.failWith(null);
-    await press('Retry');
+    await pressControl('Retry');
     expect(listTableRows()).toHaveLength(4);
   });
 
   it('recovers when the connection returns', async () => {
     const networkMonitor = createFakeNetworkMonitor(false);
     await renderApp({ path: TIDE_PATH, networkMonitor });
-    await settle(() => networkMonitor.setOnline(true));
+    await flushUpdates(() => networkMonitor.setOnline(true));
     expect(listTableRows()).toHaveLength(4);
   });
 
@@ -209,6 +209,6 @@ describe('failures', () => {
 
 it('links to the nearest station of the other type', async () => {
   await renderApp({ path: TIDE_PATH });
-  await press(/Nearest current station/);
+  await pressControl(/Nearest current station/);
   expect(screen.getByLabelText('Current table')).toBeOnTheScreen();
 });

@@ -30,7 +30,7 @@ it('reads a record again after the storage rejected the first read', async () =>
   engine.stop();
   engine = await launchEngine(device);
   device.storage.getItem = getItem;
-  device.clock.advance(60_000);
+  device.clock.advanceTime(60_000);
   await flushPromises();
   expect(engine.getStatus('9449880', 'MLLW').state).toBe('fresh');
 });

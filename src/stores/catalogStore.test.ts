@@ -24,7 +24,7 @@ async function launchApp({
   const store = await loadCatalogStore({ storage, clock, networkMonitor, catalogSource });
 
   async function advanceClock(durationMs) {
-    clock.advance(durationMs);
+    clock.advanceTime(durationMs);
     await new Promise(setImmediate);
   }
 

@@ -79,7 +79,7 @@ function scheduleRefreshes(
     const serializedDiff = serializeDocument(nextDiff);
     if (serializedDiff.length > MAX_DIFF_LENGTH) return;
 
-    // Stored before it is shown: a new station could otherwise become a favorite and then vanish.
+    // Stored before it is shown: a new station could otherwise become a favorite and be absent after a restart.
     const document = { nextRefreshMs: nowMs + REFRESH_INTERVAL_MS, diff: nextDiff };
     await writeDocument(storage, STORAGE_KEY, document);
     if (serializedDiff !== serializeDocument(diff)) store.setState(createCatalogState(nextDiff));

@@ -17,7 +17,7 @@ export type FeedbackDraft = z.infer<typeof draftSchema>;
 
 const EMPTY_DRAFT: FeedbackDraft = { category: 'problem', text: '', stationId: null };
 
-export interface FeedbackDraftStore extends StoreApi<FeedbackDraft> {
+interface FeedbackDraftStore extends StoreApi<FeedbackDraft> {
   /** Returns false, and keeps the draft, when `text` is too long to store. */
   setText(text: string): boolean;
   setCategory(category: FeedbackDraft['category']): void;

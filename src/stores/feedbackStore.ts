@@ -41,7 +41,7 @@ interface FeedbackState {
 type FeedbackContent = Pick<Feedback, 'category' | 'text' | 'stationId'>;
 type SubmitResult = { status: 'stored'; id: string } | { status: 'queueFull' | 'writeFailed' };
 
-export interface FeedbackStore extends StoreApi<FeedbackState> {
+interface FeedbackStore extends StoreApi<FeedbackState> {
   /** Resolves once the message is stored; sending follows. Requires a valid `text`. */
   submitMessage(content: FeedbackContent): Promise<SubmitResult>;
   /** Resolves once the report is stored; sending follows. */

@@ -19,7 +19,7 @@ async function createRefreshedStore(positionResult?) {
 it('keeps a one-minute-old position through a failed fix', async () => {
   const { locationProvider, clock, refreshLocation, getLocation } = await createRefreshedStore();
   locationProvider.positionResult = NO_FIX;
-  clock.advance(MINUTE_MS);
+  clock.advanceTime(MINUTE_MS);
   await refreshLocation();
   expect(getLocation().position).toEqual(FRIDAY_HARBOR);
 });
@@ -27,7 +27,7 @@ it('keeps a one-minute-old position through a failed fix', async () => {
 it('drops a five-minute-old position after a failed fix', async () => {
   const { locationProvider, clock, refreshLocation, getLocation } = await createRefreshedStore();
   locationProvider.positionResult = NO_FIX;
-  clock.advance(5 * MINUTE_MS);
+  clock.advanceTime(5 * MINUTE_MS);
   await refreshLocation();
   expect(getLocation()).toEqual(NO_FIX);
 });

@@ -4,7 +4,7 @@ import type { Coordinates } from '@/domain/geo';
 import { createAreaCamera, createStationCamera, createWaterbodyCamera } from '@/domain/map/camera';
 import { UNITED_STATES_CAMERA } from '@/domain/map/extent';
 import type { MapCamera, MapLabel } from '@/domain/map/messages';
-import type { PlaceSearchResult } from '@/domain/search/placeSearch';
+import type { GeoSearchResult } from '@/domain/search/geoSearch';
 import { STATION_TYPES, type Station, type StationType } from '@/domain/station';
 
 import type { CatalogStore } from './catalogStore';
@@ -24,7 +24,7 @@ interface MapState {
   toggleType: (type: StationType) => void;
   selectStations: (stationIds: string[]) => void;
   showStation: (station: Station) => void;
-  showSearchResult: (result: PlaceSearchResult) => void;
+  showSearchResult: (result: GeoSearchResult) => void;
   /** Moves the map to `position` while `isFollowingUser`. */
   followPosition: (position: Coordinates) => void;
   /** Asks for the permission if necessary and moves the map to the user. */

@@ -15,7 +15,7 @@ interface RecentsState {
   recents: Recent[];
 }
 
-export interface RecentsStore extends StoreApi<RecentsState> {
+interface RecentsStore extends StoreApi<RecentsState> {
   recordView(stationId: string): void;
   clearRecents(): void;
   /** Undoes `clearRecents`, and keeps the stations that were viewed since. */

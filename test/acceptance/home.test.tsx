@@ -5,7 +5,7 @@ import { BUNDLED_STATIONS } from '@/services/catalog/bundledStations';
 import { createFakeLocationProvider } from '@test/fakes/locationProvider';
 import { createFakeNetworkMonitor } from '@test/fakes/networkMonitor';
 import { listStationCards } from '@test/homeLists';
-import { listTableRows, openLink, press, renderApp, restartApp } from '@test/renderApp';
+import { listTableRows, openLink, pressControl, renderApp, restartApp } from '@test/renderApp';
 
 const THEMED_PATHS = ['nearby', 'map', 'stations', 'settings', 'station/9449880'];
 
@@ -25,7 +25,7 @@ it('check 4: a denied permission shows "Location off" and the search button', as
   });
   expect(screen.getByRole('heading', { name: 'Location off' })).toBeOnTheScreen();
 
-  await press('Search a place');
+  await pressControl('Search a place');
   expect(screen.getByLabelText('Search places')).toBeOnTheScreen();
 });
 
@@ -34,7 +34,7 @@ it('check 8: 3.3 ft displays as 1.0 m', async () => {
   expect(listTableRows()).toContainEqual(expect.stringContaining('High, 5:00 PM PDT, 3.3 ft'));
 
   await openLink('settings');
-  await press('Height: m', 'radio');
+  await pressControl('Height: m', 'radio');
   await openLink('station/9449880?datum=MSL');
   expect(listTableRows()).toContainEqual(expect.stringContaining('High, 5:00 PM PDT, 1.0 m'));
 });
@@ -44,7 +44,7 @@ it('check 8: 2.0 kn displays as 1.0 m/s', async () => {
   expect(listTableRows()).toContainEqual(expect.stringContaining('5:00 PM PDT, 2.0 kn'));
 
   await openLink('settings');
-  await press('Speed: m/s', 'radio');
+  await pressControl('Speed: m/s', 'radio');
   await openLink('station/PUG1701');
   expect(listTableRows()).toContainEqual(expect.stringContaining('5:00 PM PDT, 1.0 m/s'));
 });
@@ -66,13 +66,13 @@ it('check 10: Night red redraws every open screen at once', async () => {
   for (const path of [...THEMED_PATHS, 'settings']) await openLink(path);
   expect(listIconColors()).not.toContain('#FF0000');
 
-  await press('Theme: Night red', 'radio');
+  await pressControl('Theme: Night red', 'radio');
   expect(listIconColors()).toEqual(['#000000', '#FF0000']);
 });
 
 it('check 10: Night red stays on every screen after a restart', async () => {
   const dependencies = await renderApp({ path: 'settings' });
-  await press('Theme: Night red', 'radio');
+  await pressControl('Theme: Night red', 'radio');
 
   await restartApp(dependencies);
   for (const path of THEMED_PATHS) await openLink(path);

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { createFakeNetworkMonitor } from '@test/fakes/networkMonitor';
-import { openLink, press, renderApp, restartApp, settle } from '@test/renderApp';
+import { openLink, pressControl, renderApp, restartApp, flushUpdates } from '@test/renderApp';
 
 // The fake source has a high of 2 m at 00:00 UTC, which is late on the previous day in Washington.
 const LAST_HIGH = 'High, 5:00 PM PDT, 6.6 ft';
 
 async function starStation(path = 'station/9449880') {
   const dependencies = await renderApp({ path });
-  await press('Add to favorites');
+  await pressControl('Add to favorites');
   return dependencies;
 }
 
@@ -26,7 +26,7 @@ it('check 2: a favorite opens offline through today + 13 and no further', async 
   await restartOffline(await starStation(), 'station/9449880?date=2026-07-28');
   expect(screen.getByLabelText(LAST_HIGH)).toBeOnTheScreen();
 
-  await press('Next day');
+  await pressControl('Next day');
   expect(screen.getByText('Predictions unavailable offline')).toBeOnTheScreen();
 });
 
@@ -41,14 +41,14 @@ it('check 11: a stale favorite stays readable during an outage and is retried', 
   const dependencies = await starStation();
   const { clock, predictionSource } = dependencies;
   predictionSource.failWith('service');
-  await settle(() => clock.advance(25 * HOUR_MS));
+  await flushUpdates(() => clock.advanceTime(25 * HOUR_MS));
   await restartApp(dependencies, 'station/9449880');
   expect(screen.getByLabelText(LAST_HIGH)).toBeOnTheScreen();
   expect(screen.getByText('Stale')).toBeOnTheScreen();
   expect(screen.getByText('cached until Jul 28 · retry in 1 min')).toBeOnTheScreen();
 
   predictionSource.failWith(null);
-  await settle(() => clock.advance(MINUTE_MS));
+  await flushUpdates(() => clock.advanceTime(MINUTE_MS));
   expect(screen.getByText('Cached until Jul 29')).toBeOnTheScreen();
 });
 
@@ -60,7 +60,7 @@ it('keeps the evening of the last cached day, which is the next day in GMT', asy
 it('shows cached predictions at launch while every request hangs', async () => {
   const dependencies = await starStation();
   dependencies.predictionSource.suspend();
-  await settle(() => dependencies.clock.advance(25 * HOUR_MS));
+  await flushUpdates(() => dependencies.clock.advanceTime(25 * HOUR_MS));
   await restartApp(dependencies, 'favorites');
   expect(screen.getByText('High 5:00 PM PDT · 6.6 ft')).toBeOnTheScreen();
 });
@@ -68,30 +68,30 @@ it('shows cached predictions at launch while every request hangs', async () => {
 it('says that a station starred offline is not saved, and saves it on reconnect', async () => {
   const networkMonitor = createFakeNetworkMonitor(false);
   await renderApp({ path: 'station/9449880', networkMonitor });
-  await press('Add to favorites');
+  await pressControl('Add to favorites');
   expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
 
-  await settle(() => networkMonitor.setOnline(true));
+  await flushUpdates(() => networkMonitor.setOnline(true));
   expect(screen.getByText('Cached until Jul 28')).toBeOnTheScreen();
 });
 
 it('keeps the stored datum reachable after another is chosen offline', async () => {
   await restartOffline(await starStation(), 'station/9449880');
-  await press(/: MLLW$/);
-  await press(/^MSL/, 'radio');
+  await pressControl(/: MLLW$/);
+  await pressControl(/^MSL/, 'radio');
   expect(screen.getByText(/MLLW cached until Jul 28$/)).toBeOnTheScreen();
 
-  await press('Show MLLW, saved offline');
+  await pressControl('Show MLLW, saved offline');
   expect(screen.getByLabelText(LAST_HIGH)).toBeOnTheScreen();
 });
 
 it('opens a favorite on its saved datum', async () => {
   await restartOffline(await starStation('station/9449880?datum=MSL'), 'favorites');
-  await press(/Friday Harbor/);
+  await pressControl(/Friday Harbor/);
   expect(screen.getByLabelText('High, 5:00 PM PDT, 3.3 ft')).toBeOnTheScreen();
 });
 
-it('promises nothing for a linked datum that the favorite does not keep', async () => {
+it('reports nothing for a linked datum that the favorite does not keep', async () => {
   await starStation();
   await openLink('station/9449880?datum=MSL');
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
@@ -100,7 +100,7 @@ it('promises nothing for a linked datum that the favorite does not keep', async 
 it('removes the star and says so when the list cannot be written', async () => {
   const { storage } = await renderApp({ path: 'station/9449880' });
   storage.isFull = true;
-  await press('Add to favorites');
+  await pressControl('Add to favorites');
   expect(screen.getByText(/^Couldn’t save that change/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add to favorites' })).toBeOnTheScreen();
 });

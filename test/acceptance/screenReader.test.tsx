@@ -3,13 +3,13 @@ import { AccessibilityInfo, Platform, RefreshControl } from 'react-native';
 
 import { MINUTE_MS } from '@/domain/time';
 
-import { getTab, press, renderApp, settle } from '../renderApp';
+import { getTab, pressControl, renderApp, flushUpdates } from '../renderApp';
 import { renderAppWithFavorites } from '../renderFavoritesApp';
 
 const FAVORITES = [['9449880'], ['9447130']];
 
 function advanceTime(durationMs) {
-  return settle(() => jest.advanceTimersByTimeAsync(durationMs));
+  return flushUpdates(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Waits out the debounce and returns the texts announced since the previous call. */
@@ -23,7 +23,7 @@ async function takeAnnouncements() {
 
 function typeText(label, text) {
   const field = screen.getByLabelText(label);
-  return settle(() => fireEvent.changeText(field, text));
+  return flushUpdates(() => fireEvent.changeText(field, text));
 }
 
 beforeEach(() => jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear());
@@ -77,43 +77,43 @@ describe('announcements', () => {
 
   it('speaks each month, the initial one included, after a step', async () => {
     await renderApp({ path: 'station/9449880/month' });
-    await press('Next month');
+    await pressControl('Next month');
     expect(await takeAnnouncements()).toEqual(['August 2026']);
-    await press('Previous month');
+    await pressControl('Previous month');
     expect(await takeAnnouncements()).toEqual(['July 2026']);
   });
 
   it('speaks only the time at which the cursor stops', async () => {
     await renderAppWithFavorites(FAVORITES, { path: 'compare' });
-    await press('15 minutes later');
-    await press('15 minutes later');
+    await pressControl('15 minutes later');
+    await pressControl('15 minutes later');
     expect(await takeAnnouncements()).toEqual(['11:30 AM PDT']);
   });
 
   it('is silent while the cursor follows the clock', async () => {
     const { clock } = await renderAppWithFavorites(FAVORITES, { path: 'compare' });
-    await settle(() => clock.advance(MINUTE_MS));
+    await flushUpdates(() => clock.advanceTime(MINUTE_MS));
     expect(await takeAnnouncements()).toEqual([]);
   });
 
   it('speaks the outcome of Refresh all and not its progress', async () => {
     const { predictionSource } = await renderAppWithFavorites(FAVORITES, { path: 'settings' });
     predictionSource.suspend();
-    await press('Refresh all');
+    await pressControl('Refresh all');
     expect(await takeAnnouncements()).toEqual([]);
-    await settle(() => predictionSource.resume());
+    await flushUpdates(() => predictionSource.resume());
     expect(await takeAnnouncements()).toEqual(['Favorites are up to date']);
   });
 
   it('speaks a failed pull to refresh once while Settings is mounted', async () => {
     const { predictionSource } = await renderAppWithFavorites(FAVORITES, { path: 'settings' });
-    await press('Home', 'tab');
-    await press('Favorites', 'tab');
+    await pressControl('Home', 'tab');
+    await pressControl('Favorites', 'tab');
     predictionSource.failWith('timeout');
     predictionSource.suspend();
     const refreshControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
-    await settle(() => void refreshControl.props.onRefresh());
-    await settle(() => predictionSource.resume());
+    await flushUpdates(() => void refreshControl.props.onRefresh());
+    await flushUpdates(() => predictionSource.resume());
     expect(await takeAnnouncements()).toHaveLength(1);
   });
 });
@@ -121,7 +121,7 @@ describe('announcements', () => {
 describe('snackbar', () => {
   async function removeFavorite(options = {}) {
     await renderAppWithFavorites(FAVORITES, { path: 'station/9449880', ...options });
-    await press('Remove from favorites');
+    await pressControl('Remove from favorites');
   }
 
   const WITH_SCREEN_READER = { isScreenReaderEnabled: async () => true };
@@ -134,9 +134,9 @@ describe('snackbar', () => {
   it('speaks a message again when it replaces the same text', async () => {
     const { shareSheet } = await renderApp({ path: 'station/9449880' });
     shareSheet.isFailing = true;
-    await press(/^Share/);
+    await pressControl(/^Share/);
     await takeAnnouncements();
-    await press(/^Share/);
+    await pressControl(/^Share/);
     expect(await takeAnnouncements()).toEqual(['Couldn’t open sharing. Try again.']);
   });
 
@@ -155,7 +155,7 @@ describe('snackbar', () => {
 
   it('hides a kept action on Dismiss', async () => {
     await removeFavorite(WITH_SCREEN_READER);
-    await press('Dismiss');
+    await pressControl('Dismiss');
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });

@@ -4,7 +4,7 @@ import { EMPTY_FILTERS } from '@/domain/settings';
 import * as gazetteerService from '@/services/gazetteer';
 
 import catalog from '../../assets/data/stations.json';
-import { press, renderApp, restartApp, settle } from '../renderApp';
+import { pressControl, renderApp, restartApp, flushUpdates } from '../renderApp';
 
 const SEARCH_LABEL = 'Search by name or ID';
 const BOSTON_RIVER_STATIONS = catalog.filter(
@@ -17,7 +17,7 @@ function openStationList(filters = {}) {
 
 function typeText(label, text) {
   const field = screen.getByLabelText(label);
-  return settle(() => fireEvent.changeText(field, text));
+  return flushUpdates(() => fireEvent.changeText(field, text));
 }
 
 function getLabel(element) {
@@ -33,11 +33,11 @@ function listRowIds() {
 }
 
 async function selectBostonRivers() {
-  await press('Sector');
-  await press(/^Boston,/, 'checkbox');
-  await press(/^Show \d+ stations/);
-  await press('Water type');
-  await press(/^River,/, 'radio');
+  await pressControl('Sector');
+  await pressControl(/^Boston,/, 'checkbox');
+  await pressControl(/^Show \d+ stations/);
+  await pressControl('Water type');
+  await pressControl(/^River,/, 'radio');
 }
 
 describe('acceptance', () => {
@@ -53,7 +53,7 @@ describe('acceptance', () => {
   it('check 5: the waterbody picker then lists only the rivers of that sector', async () => {
     await openStationList();
     await selectBostonRivers();
-    await press('Waterbody');
+    await pressControl('Waterbody');
 
     const [, ...names] = screen.getAllByRole('radio').map((row) => getLabel(row).split(',')[0]);
     const expectedNames = new Set(BOSTON_RIVER_STATIONS.map((station) => station.waterbodyName));
@@ -70,42 +70,42 @@ describe('acceptance', () => {
 describe('filters', () => {
   it('persist across a restart', async () => {
     const dependencies = await openStationList();
-    await press('Type');
-    await press(/^Currents,/, 'radio');
+    await pressControl('Type');
+    await pressControl(/^Currents,/, 'radio');
     await restartApp(dependencies, 'stations');
     expect(screen.getByRole('button', { name: 'Type: Currents' })).toBeOnTheScreen();
   });
 
   it('are all cleared by Reset', async () => {
     await openStationList({ sectors: ['Boston'], stationType: 'tide' });
-    await press('Reset');
+    await pressControl('Reset');
     expect(screen.getByText('6,252 stations')).toBeOnTheScreen();
   });
 
   it('are cleared one at a time from their chips', async () => {
     await openStationList({ sectors: ['Guam'], waterbodyType: 'river' });
-    await press('Clear water type filter');
+    await pressControl('Clear water type filter');
     expect(screen.getByText('7 stations')).toBeOnTheScreen();
   });
 
   it('accept several sectors', async () => {
     await openStationList({ sectors: ['Guam'] });
-    await press('Sector: Guam');
-    await press(/^Boston,/, 'checkbox');
-    await press('Close');
+    await pressControl('Sector: Guam');
+    await pressControl(/^Boston,/, 'checkbox');
+    await pressControl('Close');
     expect(screen.getByRole('button', { name: 'Sector: 2 sectors' })).toBeOnTheScreen();
   });
 
   it('drop a waterbody that a new type excludes', async () => {
     await openStationList({ waterbodyName: 'Mystic River' });
-    await press('Water type');
-    await press(/^Bay,/, 'radio');
+    await pressControl('Water type');
+    await pressControl(/^Bay,/, 'radio');
     expect(screen.getByRole('button', { name: 'Waterbody' })).toBeOnTheScreen();
   });
 
   it('find a sector by its former name', async () => {
     await openStationList();
-    await press('Sector');
+    await pressControl('Sector');
     await typeText('Search sectors', 'hampton roads');
     expect(getLabel(screen.getByRole('checkbox'))).toMatch(/^Virginia, Formerly Hampton Roads/);
   });
@@ -120,7 +120,7 @@ describe('search', () => {
   it('opens the station of a result', async () => {
     await openStationList();
     await typeText(SEARCH_LABEL, 'pug1701');
-    await press(/^Deception Pass/);
+    await pressControl(/^Deception Pass/);
     expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: /^Deception Pass/ })).toBeOnTheScreen();
   });
@@ -136,7 +136,7 @@ describe('search', () => {
     await typeText(SEARCH_LABEL, '9449880');
     expect(screen.getByText('Your filters hide 1 matching station')).toBeOnTheScreen();
 
-    await press('Reset filters');
+    await pressControl('Reset filters');
     expect(listRowIds()).toEqual(['9449880']);
   });
 
@@ -149,7 +149,7 @@ describe('search', () => {
   it('returns to the whole list from a search with no match', async () => {
     await openStationList();
     await typeText(SEARCH_LABEL, 'qqqqzzzz');
-    await press('Start over');
+    await pressControl('Start over');
     expect(screen.getByText('6,252 stations')).toBeOnTheScreen();
   });
 });
@@ -158,7 +158,7 @@ describe('letter index', () => {
   it('moves to the next letter on a screen reader action', async () => {
     await openStationList();
     const letterIndex = screen.getByRole('adjustable', { name: 'Jump to letter' });
-    await settle(() =>
+    await flushUpdates(() =>
       fireEvent(letterIndex, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
     );
     const firstStationOfB = catalog.find((station) => station.name.startsWith('B'));
@@ -167,9 +167,9 @@ describe('letter index', () => {
 });
 
 describe('place search', () => {
-  async function openPlaceSearch() {
+  async function openGeoSearch() {
     await renderApp({ path: 'map' });
-    await press('Search for a place');
+    await pressControl('Search for a place');
   }
 
   it('loads the gazetteer on first use and not at start-up', async () => {
@@ -177,26 +177,26 @@ describe('place search', () => {
     await renderApp();
     expect(loadGazetteer).not.toHaveBeenCalled();
 
-    await press('Map', 'tab');
-    await press('Search for a place');
+    await pressControl('Map', 'tab');
+    await pressControl('Search for a place');
     expect(loadGazetteer).toHaveBeenCalledTimes(1);
   });
 
   it('closes when a result is chosen', async () => {
-    await openPlaceSearch();
+    await openGeoSearch();
     await typeText('Search places', 'hagatna');
-    await press('Hagåtña, Guam');
+    await pressControl('Hagåtña, Guam');
     expect(screen.queryByLabelText('Search places')).not.toBeOnTheScreen();
   });
 
   it('searches for a suggestion when it is pressed', async () => {
-    await openPlaceSearch();
-    await press('Annapolis');
+    await openGeoSearch();
+    await pressControl('Annapolis');
     expect(screen.getByRole('button', { name: 'Annapolis, Maryland' })).toBeOnTheScreen();
   });
 
   it('says when nothing matches', async () => {
-    await openPlaceSearch();
+    await openGeoSearch();
     await typeText('Search places', 'qqqqzzzz');
     expect(screen.getByText('No places found')).toBeOnTheScreen();
   });

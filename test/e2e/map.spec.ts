@@ -5,7 +5,7 @@ import {
   getMapFrame,
   getMarker,
   pressMapCenter,
-  searchPlace,
+  searchGeoName,
   waitForTiles,
 } from './mapPage';
 import { openApp } from './openApp';
@@ -37,7 +37,7 @@ test('reaches a station from a place search with the network off', async ({ page
   await context.setOffline(true);
 
   await page.getByRole('tab', { name: 'Map' }).click();
-  await searchPlace(page, 'Honolulu');
+  await searchGeoName(page, 'Honolulu');
   await waitForTiles(page);
   await getMarker(page, '3 stations: 1 tide, 2 current').click();
   await getMarker(page, 'Approach to Honolulu Harbor, current station').click();
@@ -101,7 +101,7 @@ test('keeps its view after a visit to another tab', async ({ page }) => {
 
 test('restores its view when the page loads again', async ({ page }) => {
   await openApp(page, '/map', WITHOUT_LOCATION);
-  await searchPlace(page, 'Hagåtña');
+  await searchGeoName(page, 'Hagåtña');
   const marker = getMarker(page, /^Pago Bay/);
   await marker.waitFor();
 

@@ -14,7 +14,7 @@ export function getCallout(page: Page) {
 }
 
 /** Selects the first search result whose name starts with `name`. */
-export async function searchPlace(page: Page, name: string) {
+export async function searchGeoName(page: Page, name: string) {
   await page.getByRole('button', { name: 'Search for a place' }).click();
   await page.getByLabel('Search places').fill(name);
   await page

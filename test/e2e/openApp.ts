@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 export const DEV_STRIP_HEIGHT = 24;
 
 /** 9:41 AM PDT on a Friday. */
-export const DEFAULT_TIME = '2026-07-17T16:41:00Z';
+const DEFAULT_TIME = '2026-07-17T16:41:00Z';
 
 /**
  * Opens the preview at `path` with the disclaimer accepted and the clock running from `time`.

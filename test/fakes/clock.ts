@@ -1,9 +1,9 @@
-/** A Clock that moves only through `setTime` and `advance`, each of which notifies subscribers. */
+/** A Clock that moves only through `setTime` and `advanceTime`, each of which notifies subscribers. */
 export function createFakeClock(isoTime = '2026-07-15T18:00:00Z', timeZone = 'America/New_York') {
   let timeMs = Date.parse(isoTime);
   const listeners = new Set<() => void>();
 
-  function advance(durationMs) {
+  function advanceTime(durationMs) {
     timeMs += durationMs;
     listeners.forEach((listener) => listener());
   }
@@ -15,7 +15,7 @@ export function createFakeClock(isoTime = '2026-07-15T18:00:00Z', timeZone = 'Am
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    advance,
-    setTime: (nextIsoTime) => advance(Date.parse(nextIsoTime) - timeMs),
+    advanceTime,
+    setTime: (nextIsoTime) => advanceTime(Date.parse(nextIsoTime) - timeMs),
   };
 }

@@ -67,7 +67,7 @@ export function createFakePredictionSource() {
   let isSuspended = false;
   const suspendedResponses = [];
 
-  async function respond(resource, request, createResult) {
+  async function sendResponse(resource, request, createResult) {
     requests.push({ ...request, resource });
     if (isSuspended) {
       await new Promise((resolve, reject) => {
@@ -86,8 +86,8 @@ export function createFakePredictionSource() {
 
   return {
     requests,
-    fetchEvents: (request) => respond('events', request, createEvents),
-    fetchCurve: (request) => respond('curve', request, createCurve),
+    fetchEvents: (request) => sendResponse('events', request, createEvents),
+    fetchCurve: (request) => sendResponse('curve', request, createCurve),
     /** Rejects with `kind` from now on, for one `resource` or both. Null restores success. */
     failWith: (kind, resource?) => {
       failure = { kind, resource };

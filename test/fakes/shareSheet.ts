@@ -1,6 +1,6 @@
 /** A ShareSheet that records in `texts` and `files`. Set `isFailing` to make every call reject. */
 export function createFakeShareSheet() {
-  async function record(items, item) {
+  async function recordShare(items, item) {
     if (shareSheet.isFailing) throw new Error('Simulated failure to open the share sheet.');
     items.push(item);
   }
@@ -9,8 +9,8 @@ export function createFakeShareSheet() {
     texts: [],
     files: [],
     isFailing: false,
-    shareText: (_title, text) => record(shareSheet.texts, text),
-    shareFile: (_title, file) => record(shareSheet.files, file),
+    shareText: (_title, text) => recordShare(shareSheet.texts, text),
+    shareFile: (_title, file) => recordShare(shareSheet.files, file),
   };
   return shareSheet;
 }

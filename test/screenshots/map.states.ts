@@ -1,16 +1,16 @@
-import { getCallout, pressMapCenter, searchPlace, waitForTiles } from '../e2e/mapPage';
+import { getCallout, pressMapCenter, searchGeoName, waitForTiles } from '../e2e/mapPage';
 
 const WITHOUT_LOCATION = { dev: { locationState: 'denied' } };
-const PLACES = ['Puget Sound', 'New York', 'Annapolis', 'Key West', 'Honolulu', 'Adak'];
+const GEO_NAMES = ['Puget Sound', 'New York', 'Annapolis', 'Key West', 'Honolulu', 'Adak'];
 
 export const STATES = [
   { name: 'map-united-states', path: '/map', options: WITHOUT_LOCATION, prepare: waitForTiles },
-  ...PLACES.map((place) => ({
-    name: `map-${place.toLowerCase().replace(' ', '-')}`,
+  ...GEO_NAMES.map((geoName) => ({
+    name: `map-${geoName.toLowerCase().replace(' ', '-')}`,
     path: '/map',
     options: WITHOUT_LOCATION,
     prepare: async (page) => {
-      await searchPlace(page, place);
+      await searchGeoName(page, geoName);
       await waitForTiles(page);
     },
   })),

@@ -28,7 +28,7 @@ function searchInSheet(buttonName, fieldName, query, expectedText) {
   };
 }
 
-function searchPlaces(query, expectedText) {
+function searchGeoNames(query, expectedText) {
   return searchInSheet('Search for a place', 'Search places', query, expectedText);
 }
 
@@ -65,13 +65,13 @@ const STATION_LIST_STATES = [
   },
 ];
 
-const PLACE_SEARCH_STATES = [
-  { name: 'place-search', prepare: searchPlaces('', 'Search works without a signal') },
-  { name: 'place-search-results', prepare: searchPlaces('portland', 'Oregon') },
-  { name: 'place-search-empty', prepare: searchPlaces('qqqqzzzz', 'No places found') },
+const GEO_SEARCH_STATES = [
+  { name: 'place-search', prepare: searchGeoNames('', 'Search works without a signal') },
+  { name: 'place-search-results', prepare: searchGeoNames('portland', 'Oregon') },
+  { name: 'place-search-empty', prepare: searchGeoNames('qqqqzzzz', 'No places found') },
 ];
 
 export const STATES = [
   ...STATION_LIST_STATES.map((state) => ({ ...state, path: '/stations' })),
-  ...PLACE_SEARCH_STATES.map((state) => ({ ...state, path: '/map' })),
+  ...GEO_SEARCH_STATES.map((state) => ({ ...state, path: '/map' })),
 ];

@@ -2,7 +2,7 @@ import { selectWaterbody } from './selectWaterbody';
 
 const ALASKA = { lat: 57, lon: -135 };
 
-function select(name, evidence = {}) {
+function selectByName(name, evidence = {}) {
   return selectWaterbody({
     id: 'A',
     name,
@@ -28,7 +28,7 @@ describe('the waterbody in a station name', () => {
     ['Shell Beach, Lake Borgne', 'Lake Borgne', 'lake/other'],
     ['Barnegat Inlet, USCG Station', 'Barnegat Inlet', 'strait'],
   ])('"%s" is %s', (name, waterbodyName, waterbodyType) => {
-    expect(select(name)).toMatchObject({ waterbodyName, waterbodyType });
+    expect(selectByName(name)).toMatchObject({ waterbodyName, waterbodyType });
   });
 
   it.each([
@@ -39,22 +39,22 @@ describe('the waterbody in a station name', () => {
     'Port Deposit',
     'Fall River, Massachusetts',
   ])('"%s" has none', (name) => {
-    expect(select(name)).toMatchObject({ waterbodyName: null, waterbodyType: null });
+    expect(selectByName(name)).toMatchObject({ waterbodyName: null, waterbodyType: null });
   });
 
   it.each(['Tarr Inlet', 'Port Beauclerc'])('%s is a bay in Alaska', (name) => {
-    expect(select(name, ALASKA).waterbodyType).toBe('bay');
+    expect(selectByName(name, ALASKA).waterbodyType).toBe('bay');
   });
 });
 
 describe('the order of sources', () => {
   it('prefers the bay to a marked channel in it', () => {
     const xtideName = 'Brewerton Channel, Chesapeake Bay, Maryland';
-    expect(select('Brewerton Channel', { xtideName }).waterbodyName).toBe('Chesapeake Bay');
+    expect(selectByName('Brewerton Channel', { xtideName }).waterbodyName).toBe('Chesapeake Bay');
   });
 
   it("prefers a containing polygon to XTide's region", () => {
-    const { waterbodyName } = select('Port Blakely', {
+    const { waterbodyName } = selectByName('Port Blakely', {
       xtideName: 'Port Blakely, Puget Sound, Washington',
       osmWaterbodies: [{ name: 'Blakely Harbor', distanceM: 0 }],
     });
@@ -62,7 +62,7 @@ describe('the order of sources', () => {
   });
 
   it("prefers XTide's river to a coarse polygon of the adjacent bay", () => {
-    const { waterbodyName } = select('Drum Point', {
+    const { waterbodyName } = selectByName('Drum Point', {
       xtideName: 'Drum Point, Patuxent River, Maryland',
       osmWaterbodies: [{ name: 'Chesapeake Bay', distanceM: 0 }],
     });
@@ -71,23 +71,23 @@ describe('the order of sources', () => {
 
   it('ignores a polygon that is only nearby', () => {
     const osmWaterbodies = [{ name: 'Winnapaug Pond', distanceM: 72 }];
-    expect(select('Weekapaug Point', { osmWaterbodies }).waterbodyName).toBeNull();
+    expect(selectByName('Weekapaug Point', { osmWaterbodies }).waterbodyName).toBeNull();
   });
 
   it('prefers the open sea to a region heading', () => {
     const evidence = { regionHeading: 'Pensacola Bay', findOpenSea: () => 'Gulf of Mexico' };
-    expect(select('Pensacola Beach Pier', evidence).waterbodyName).toBe('Gulf of Mexico');
+    expect(selectByName('Pensacola Beach Pier', evidence).waterbodyName).toBe('Gulf of Mexico');
   });
 
   it('falls back to a heading that names one waterbody', () => {
     const regionHeading = 'Delaware River-cont.';
-    expect(select('Edgely', { regionHeading }).waterbodyName).toBe('Delaware River');
+    expect(selectByName('Edgely', { regionHeading }).waterbodyName).toBe('Delaware River');
   });
 });
 
 describe('the aliases', () => {
   it("hold the other sources' names", () => {
-    const { waterbodyAliases } = select('Horsehead Bay, Carr Inlet', {
+    const { waterbodyAliases } = selectByName('Horsehead Bay, Carr Inlet', {
       xtideName: 'Horsehead Bay, Carr Inlet, Puget Sound, Washington',
       osmWaterbodies: [{ name: 'Henderson Bay', distanceM: 0 }],
     });
@@ -95,7 +95,9 @@ describe('the aliases', () => {
   });
 
   it('hold each waterbody of a heading that names several', () => {
-    expect(select('Sea Level', { regionHeading: 'Core, Back, and Bogue Sounds' })).toMatchObject({
+    expect(
+      selectByName('Sea Level', { regionHeading: 'Core, Back, and Bogue Sounds' }),
+    ).toMatchObject({
       waterbodyName: null,
       waterbodyAliases: ['Core Sound', 'Back Sound', 'Bogue Sound'],
     });
@@ -103,6 +105,6 @@ describe('the aliases', () => {
 
   it('hold a heading that names a cruising area', () => {
     const regionHeading = 'Florida Keys';
-    expect(select('Howe Key', { regionHeading }).waterbodyAliases).toEqual(['Florida Keys']);
+    expect(selectByName('Howe Key', { regionHeading }).waterbodyAliases).toEqual(['Florida Keys']);
   });
 });

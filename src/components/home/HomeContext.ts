@@ -11,7 +11,7 @@ const COLLAPSE_SCROLL_OFFSET = HEADER_COLLAPSE_DISTANCE + 16;
 
 interface HomeContextValue {
   isHeaderCollapsed: SharedValue<boolean>;
-  openPlaceSearch: () => void;
+  openGeoSearch: () => void;
 }
 
 export const HomeContext = createContext<HomeContextValue | null>(null);

@@ -16,7 +16,7 @@ export const PAGE_OVERLAP = 36;
 
 /** With `isCompact` the page always covers the scene, so the title row names the area. */
 export function HomeHeader({ isCompact }: { isCompact: boolean }) {
-  const { openPlaceSearch } = useHomeContext();
+  const { openGeoSearch } = useHomeContext();
   const { icon, title, timeText, sky } = useHomeArea();
 
   return (
@@ -34,7 +34,7 @@ export function HomeHeader({ isCompact }: { isCompact: boolean }) {
             </Text>
           )}
         </View>
-        <IconButton icon="magnify" label="Search" variant="overlay" onPress={openPlaceSearch} />
+        <IconButton icon="magnify" label="Search" variant="overlay" onPress={openGeoSearch} />
       </View>
       <View
         className="items-center justify-center px-14 pb-11"

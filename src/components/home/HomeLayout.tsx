@@ -8,9 +8,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { PlaceSearchSheet } from '@/components/placeSearch/PlaceSearchSheet';
+import { GeoSearchSheet } from '@/components/geoSearch/GeoSearchSheet';
 import { useStores } from '@/contexts/DependencyProvider';
-import type { PlaceSearchResult } from '@/domain/search/placeSearch';
+import type { GeoSearchResult } from '@/domain/search/geoSearch';
 
 import { HEADER_COLLAPSE_DISTANCE, HomeContext } from './HomeContext';
 import { HomeHeader, PAGE_OVERLAP } from './HomeHeader';
@@ -27,7 +27,7 @@ export function HomeLayout({ children }: { children: ReactNode }) {
   const [isSearchVisible, setIsSearchVisible] = useState(false);
   const isHeaderCollapsed = useSharedValue(false);
   const context = useMemo(
-    () => ({ isHeaderCollapsed, openPlaceSearch: () => setIsSearchVisible(true) }),
+    () => ({ isHeaderCollapsed, openGeoSearch: () => setIsSearchVisible(true) }),
     [isHeaderCollapsed],
   );
 
@@ -42,7 +42,7 @@ export function HomeLayout({ children }: { children: ReactNode }) {
     opacity: Math.min(1, collapseProgress.get() * 4),
   }));
 
-  function showSearchResult({ name, state, lat, lon }: PlaceSearchResult): void {
+  function showSearchResult({ name, state, lat, lon }: GeoSearchResult): void {
     searchOrigin.setState({ searchOrigin: { name, state, lat, lon } });
     isHeaderCollapsed.set(false);
     navigation.navigate('Main', { screen: 'Home', params: { screen: 'Nearby' } });
@@ -58,7 +58,7 @@ export function HomeLayout({ children }: { children: ReactNode }) {
           </Animated.View>
           {children}
         </Animated.View>
-        <PlaceSearchSheet
+        <GeoSearchSheet
           isVisible={isSearchVisible}
           onClose={() => setIsSearchVisible(false)}
           onSelect={showSearchResult}

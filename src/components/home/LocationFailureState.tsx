@@ -47,7 +47,7 @@ const FAILURE_CONTENT: Record<LocationFailure, FailureContent> = {
 export function LocationFailureState({ failure }: { failure: LocationFailure }) {
   const { locationProvider } = useDependencies();
   const { requestLocation } = useStores().location.getState();
-  const { openPlaceSearch } = useHomeContext();
+  const { openGeoSearch } = useHomeContext();
   const { recoveryLabel, needsSystemSettings, ...content } = FAILURE_CONTENT[failure];
 
   function recoverLocation(): void {
@@ -56,7 +56,7 @@ export function LocationFailureState({ failure }: { failure: LocationFailure }) 
   }
 
   return (
-    <EmptyState {...content} action={{ label: 'Search a place', onPress: openPlaceSearch }}>
+    <EmptyState {...content} action={{ label: 'Search a place', onPress: openGeoSearch }}>
       <Button label={recoveryLabel} variant="plain" isCompact onPress={recoverLocation} />
     </EmptyState>
   );

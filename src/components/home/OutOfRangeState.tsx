@@ -27,7 +27,7 @@ interface OutOfRangeStateProps {
 
 export function OutOfRangeState({ origin, stations, stationType }: OutOfRangeStateProps) {
   const navigation = useNavigation();
-  const { openPlaceSearch } = useHomeContext();
+  const { openGeoSearch } = useHomeContext();
   const distanceUnit = useSetting('distanceUnit');
   const closestStation = useMemo(() => findClosestStation(stations, origin), [stations, origin]);
   const noun = stationType === null ? 'stations' : `${stationType} stations`;
@@ -36,7 +36,7 @@ export function OutOfRangeState({ origin, stations, stationType }: OutOfRangeSta
     <EmptyState
       icon="map-marker-distance"
       title={`No ${noun} within ${formatDistance(NEARBY_LIMITS.radiusNmi, distanceUnit)}`}
-      action={{ label: 'Search a place', onPress: openPlaceSearch }}
+      action={{ label: 'Search a place', onPress: openGeoSearch }}
     >
       {closestStation && (
         <Card className="mt-1 self-stretch">

@@ -4,7 +4,7 @@ import { Pressable, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { PlaceSearchSheet } from '@/components/placeSearch/PlaceSearchSheet';
+import { GeoSearchSheet } from '@/components/geoSearch/GeoSearchSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeProvider';
@@ -61,7 +61,7 @@ export function MapHeader({ store, onLayout }: MapHeaderProps) {
           />
         ))}
       </View>
-      <PlaceSearchSheet
+      <GeoSearchSheet
         isVisible={isSearchVisible}
         onClose={() => setIsSearchVisible(false)}
         onSelect={showSearchResult}

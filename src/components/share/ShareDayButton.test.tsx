@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeNetworkMonitor } from '@test/fakes/networkMonitor';
-import { press, renderApp } from '@test/renderApp';
+import { pressControl, renderApp } from '@test/renderApp';
 
 it('shares the table of the date and datum on screen', async () => {
   const { shareSheet } = await renderApp({ path: 'station/9449880?date=2026-07-20&datum=MSL' });
-  await press('Share this day');
+  await pressControl('Share this day');
   expect(shareSheet.texts).toEqual([
     expect.stringContaining('July 20, 2026\nHeights in ft above MSL\n\n5:00 AM PDT · High 3.3 ft'),
   ]);

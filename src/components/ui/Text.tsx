@@ -39,7 +39,7 @@ const COLOR_CLASSES = {
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: keyof typeof WEIGHT_CLASSES;
   color?: TextColor;

@@ -5,9 +5,9 @@ const MINUTE_MS = 60_000;
 /** Records each task's start. A task lasts `durationMs`. */
 function createRecorder(durationMs = 100) {
   const enqueueTask = createRequestQueue();
-  const recorder = { starts: [], runningCount: 0, maxRunningCount: 0, enqueue, enqueueMany };
+  const recorder = { starts: [], runningCount: 0, maxRunningCount: 0, enqueueRequest, enqueueMany };
 
-  function enqueue(priority, signal?) {
+  function enqueueRequest(priority, signal?) {
     const task = async () => {
       recorder.starts.push({ priority, timeMs: Date.now() });
       recorder.maxRunningCount = Math.max(recorder.maxRunningCount, ++recorder.runningCount);
@@ -18,7 +18,9 @@ function createRecorder(durationMs = 100) {
   }
 
   function enqueueMany(count, priority, signal?) {
-    return Promise.allSettled(Array.from({ length: count }, () => enqueue(priority, signal)));
+    return Promise.allSettled(
+      Array.from({ length: count }, () => enqueueRequest(priority, signal)),
+    );
   }
 
   return recorder;
@@ -44,7 +46,7 @@ it('runs at most 4 tasks at once', async () => {
 
 it('starts at most 100 tasks in any sliding minute', async () => {
   const recorder = createRecorder();
-  recorder.enqueue('screen');
+  recorder.enqueueRequest('screen');
   await jest.advanceTimersByTimeAsync(50_000);
   ['background', 'row', 'screen'].forEach((priority) => recorder.enqueueMany(120, priority));
   await jest.runAllTimersAsync();
@@ -58,7 +60,7 @@ it('starts at most 100 tasks in any sliding minute', async () => {
 it('starts waiting tasks in the order screen, row, background', async () => {
   const recorder = createRecorder();
   recorder.enqueueMany(4, 'screen');
-  ['background', 'row', 'screen'].forEach((priority) => recorder.enqueue(priority));
+  ['background', 'row', 'screen'].forEach((priority) => recorder.enqueueRequest(priority));
   await jest.runAllTimersAsync();
   const priorities = recorder.starts.slice(4).map((start) => start.priority);
   expect(priorities).toEqual(['screen', 'row', 'background']);
@@ -88,7 +90,7 @@ it('starts a screen task while rows and refreshes are stalled', async () => {
   recorder.enqueueMany(10, 'background');
   recorder.enqueueMany(10, 'row');
   await jest.advanceTimersByTimeAsync(1000);
-  recorder.enqueue('screen');
+  recorder.enqueueRequest('screen');
   expect(countStarts(recorder, 'screen')).toBe(1);
 });
 
@@ -96,7 +98,7 @@ it('rejects a waiting task as soon as it is aborted', async () => {
   const recorder = createRecorder();
   const controller = new AbortController();
   recorder.enqueueMany(4, 'screen');
-  const result = recorder.enqueue('row', controller.signal);
+  const result = recorder.enqueueRequest('row', controller.signal);
   controller.abort();
   await expect(result).rejects.toMatchObject({ name: 'AbortError' });
 });
@@ -129,6 +131,6 @@ it('works without AbortSignal.throwIfAborted, as on React Native', async () => {
 
 it('rejects with an Error when the signal has no reason, as on React Native', async () => {
   jest.spyOn(AbortSignal.prototype, 'reason', 'get').mockReturnValue(undefined);
-  const result = createRecorder().enqueue('row', AbortSignal.abort());
+  const result = createRecorder().enqueueRequest('row', AbortSignal.abort());
   await expect(result).rejects.toMatchObject({ name: 'AbortError' });
 });

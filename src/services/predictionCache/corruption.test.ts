@@ -79,7 +79,7 @@ it.each(['9449880', 'PUG1701'])(
 
       const { entry } = engine.getStatus(stationId, variant);
       if (!entry) return;
-      // A record that is still accepted has events beyond both ends of what its badge promises.
+      // A record that is still accepted has events beyond both ends of what its badge reports.
       const { events } = toPredictions(engine.getStationCache(stationId).records[0]);
       expect(events[0].time.slice(0, 10) <= entry.fromDate).toBe(true);
       expect(events.at(-1).time.slice(0, 10) > entry.toDate).toBe(true);

@@ -73,8 +73,8 @@ async function createSimulation() {
     process: await launchProcess(device),
     /** The model: each favorite's variant, in list order. */
     expectedVariants: new Map(),
-    /** The last date promised so far for each favorite, in any variant. */
-    promisedDates: new Map(),
+    /** The last date reported so far for each favorite, in any variant. */
+    reportedDates: new Map(),
   };
   const changeFavorites = (action, parameters, updateModel) => {
     simulation.process.favorites.getState()[action](...parameters);
@@ -89,13 +89,13 @@ async function createSimulation() {
     unstar: ({ stationId }) =>
       changeFavorites('removeFavorite', [stationId], (model) => {
         model.delete(stationId);
-        simulation.promisedDates.delete(stationId);
+        simulation.reportedDates.delete(stationId);
       }),
     changeVariant: ({ stationId, variant }) =>
       changeFavorites('setFavoriteVariant', [stationId, variant], (model) => {
         if (model.has(stationId)) model.set(stationId, variant);
       }),
-    advanceClock: device.clock.advance,
+    advanceClock: device.clock.advanceTime,
     setOnline: device.networkMonitor.setOnline,
     setDiskFull: (isFull) => (device.storage.isFull = isFull),
     setServiceFault: (fault) => {
@@ -144,7 +144,7 @@ async function expectRangeStored(storage, request) {
   );
 }
 
-async function expectPromisesKept({ device, process, expectedVariants, promisedDates }) {
+async function expectReportedDaysStored({ device, process, expectedVariants, reportedDates }) {
   for (const stationId of expectedVariants.keys()) {
     const station = getStation(stationId);
     const lastDates = [''];
@@ -156,8 +156,8 @@ async function expectPromisesKept({ device, process, expectedVariants, promisedD
       lastDates.push(process.getStatus(stationId, variant).entry.toDate);
     }
     const lastDate = lastDates.sort().at(-1);
-    expect(lastDate >= (promisedDates.get(stationId) ?? '')).toBe(true);
-    promisedDates.set(stationId, lastDate);
+    expect(lastDate >= (reportedDates.get(stationId) ?? '')).toBe(true);
+    reportedDates.set(stationId, lastDate);
   }
 }
 
@@ -169,7 +169,7 @@ async function runSequence(sequence, checkEnd) {
       await flushPromises();
       if (checkEnd) continue;
       expectFavoritesIntact(simulation);
-      await expectPromisesKept(simulation);
+      await expectReportedDaysStored(simulation);
     }
     await checkEnd?.(simulation);
   } finally {
@@ -190,7 +190,7 @@ async function clearFaultsAndWait({ commands }) {
 
 const sequenceArbitrary = fc.array(commandArbitrary, { minLength: 10, maxLength: 40, size: 'max' });
 
-it('loses no favorite and no promised day in any sequence of changes and faults', () =>
+it('loses no favorite and no reported day in any sequence of changes and faults', () =>
   fc.assert(
     fc.asyncProperty(sequenceArbitrary, (sequence) => runSequence(sequence)),
     { numRuns: 100 },

@@ -28,7 +28,7 @@ async function changeFavorites(action, ...parameters) {
 }
 
 async function advanceClock(durationMs) {
-  device.clock.advance(durationMs);
+  device.clock.advanceTime(durationMs);
   await flushPromises();
 }
 

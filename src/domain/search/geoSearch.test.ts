@@ -1,12 +1,12 @@
 import { BUNDLED_STATIONS } from '@/services/catalog/bundledStations';
 import { loadGazetteer } from '@/services/gazetteer';
 
-import { createPlaceSearch } from './placeSearch';
+import { createGeoSearch } from './geoSearch';
 
-let searchPlaces;
+let searchGeoNames;
 
 beforeAll(async () => {
-  searchPlaces = await createPlaceSearch(loadGazetteer(), BUNDLED_STATIONS, async () => {});
+  searchGeoNames = await createGeoSearch(loadGazetteer(), BUNDLED_STATIONS, async () => {});
 });
 
 describe('place search', () => {
@@ -21,12 +21,12 @@ describe('place search', () => {
     ['anapolis', 'Annapolis', 'MD'],
     ['denver', 'Denver', 'CO'],
   ])('ranks "%s" as %s, %s', (query, name, state) => {
-    expect(searchPlaces(query)[0]).toMatchObject({ name, state });
+    expect(searchGeoNames(query)[0]).toMatchObject({ name, state });
   });
 
   it('ranks a coastal town above a larger inland one', async () => {
     const town = { name: 'Salem', lat: 0, lon: 0 };
-    const search = await createPlaceSearch(
+    const search = await createGeoSearch(
       [
         { ...town, state: 'MA', population: 44_000, isCoastal: true },
         { ...town, state: 'OR', population: 175_000, isCoastal: false },
@@ -38,33 +38,33 @@ describe('place search', () => {
   });
 
   it('gives the position of a town', () => {
-    const [seattle] = searchPlaces('seattle');
+    const [seattle] = searchGeoNames('seattle');
     expect(seattle.lat).toBeCloseTo(47.606, 2);
     expect(seattle.lon).toBeCloseTo(-122.332, 2);
   });
 
   it('places a waterbody among its stations', () => {
-    const [narrows] = searchPlaces('tacoma narrows');
+    const [narrows] = searchGeoNames('tacoma narrows');
     expect(narrows).toMatchObject({ kind: 'waterbody', name: 'Tacoma Narrows', state: 'WA' });
     expect(narrows.lat).toBeCloseTo(47.28, 1);
     expect(narrows.lon).toBeCloseTo(-122.55, 1);
   });
 
   it('returns the station with a station result', () => {
-    expect(searchPlaces('9449880')).toMatchObject([
+    expect(searchGeoNames('9449880')).toMatchObject([
       { kind: 'station', station: { id: '9449880' } },
     ]);
   });
 
   it('finds an island that only the station names mention', () => {
-    expect(searchPlaces('block island')[0]).toMatchObject({ state: 'RI' });
+    expect(searchGeoNames('block island')[0]).toMatchObject({ state: 'RI' });
   });
 
   it('returns 30 results for a common prefix', () => {
-    expect(searchPlaces('s')).toHaveLength(30);
+    expect(searchGeoNames('s')).toHaveLength(30);
   });
 
   it('finds nothing for a blank query', () => {
-    expect(searchPlaces('  ')).toEqual([]);
+    expect(searchGeoNames('  ')).toEqual([]);
   });
 });

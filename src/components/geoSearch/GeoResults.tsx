@@ -2,34 +2,34 @@ import { memo, useMemo } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchResultList } from '@/components/ui/SearchResultList';
-import type { PlaceSearch, PlaceSearchResult } from '@/domain/search/placeSearch';
+import type { GeoSearch, GeoSearchResult } from '@/domain/search/geoSearch';
 
-import { PlaceResultRow } from './PlaceResultRow';
-import { PlaceResultsSkeleton } from './PlaceResultsSkeleton';
-import { PlaceSuggestions } from './PlaceSuggestions';
+import { GeoResultRow } from './GeoResultRow';
+import { GeoResultsSkeleton } from './GeoResultsSkeleton';
+import { GeoSuggestions } from './GeoSuggestions';
 
-interface PlaceResultsProps {
+interface GeoResultsProps {
   query: string;
   /** Undefined until the search is ready. */
-  searchPlaces: PlaceSearch | undefined;
+  searchGeoNames: GeoSearch | undefined;
   onChangeQuery: (query: string) => void;
-  onSelect: (result: PlaceSearchResult) => void;
+  onSelect: (result: GeoSearchResult) => void;
 }
 
 /** Memoized, so that a keystroke reaches the field before the rows render for the deferred `query`. */
-export const PlaceResults = memo(function PlaceResults({
+export const GeoResults = memo(function GeoResults({
   query,
-  searchPlaces,
+  searchGeoNames,
   onChangeQuery,
   onSelect,
-}: PlaceResultsProps) {
-  const results = useMemo(() => searchPlaces?.(query), [searchPlaces, query]);
-  if (query.trim() === '') return <PlaceSuggestions onSelect={onChangeQuery} />;
-  if (!results) return <PlaceResultsSkeleton />;
+}: GeoResultsProps) {
+  const results = useMemo(() => searchGeoNames?.(query), [searchGeoNames, query]);
+  if (query.trim() === '') return <GeoSuggestions onSelect={onChangeQuery} />;
+  if (!results) return <GeoResultsSkeleton />;
   return (
     <SearchResultList
       data={results}
-      renderItem={({ item }) => <PlaceResultRow result={item} onPress={() => onSelect(item)} />}
+      renderItem={({ item }) => <GeoResultRow result={item} onPress={() => onSelect(item)} />}
       ListEmptyComponent={
         <EmptyState
           icon="map-search-outline"

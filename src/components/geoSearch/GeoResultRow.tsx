@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { StationTypeBadge } from '@/components/station/StationTypeBadge';
 import { Icon } from '@/components/ui/Icon';
 import { LinkRow } from '@/components/ui/LinkRow';
-import type { PlaceSearchResult } from '@/domain/search/placeSearch';
+import type { GeoSearchResult } from '@/domain/search/geoSearch';
 import { getStateName } from '@/domain/stateNames';
 import { STATION_TYPE_LABELS } from '@/domain/station';
 
-function formatSubtitle({ kind, state, station }: PlaceSearchResult): string {
+function formatSubtitle({ kind, state, station }: GeoSearchResult): string {
   return [
     kind === 'waterbody' && 'Waterbody',
     station && `${STATION_TYPE_LABELS[station.type]} station ${station.id}`,
@@ -17,7 +17,7 @@ function formatSubtitle({ kind, state, station }: PlaceSearchResult): string {
     .join(' · ');
 }
 
-function ResultBadge({ kind, station }: PlaceSearchResult) {
+function ResultBadge({ kind, station }: GeoSearchResult) {
   if (station) return <StationTypeBadge type={station.type} />;
   return (
     <View className="h-9 w-9 items-center justify-center rounded-full bg-surface-raised">
@@ -26,12 +26,12 @@ function ResultBadge({ kind, station }: PlaceSearchResult) {
   );
 }
 
-interface PlaceResultRowProps {
-  result: PlaceSearchResult;
+interface GeoResultRowProps {
+  result: GeoSearchResult;
   onPress: () => void;
 }
 
-export function PlaceResultRow({ result, onPress }: PlaceResultRowProps) {
+export function GeoResultRow({ result, onPress }: GeoResultRowProps) {
   return (
     <View className="px-1.5">
       <LinkRow

@@ -3,24 +3,24 @@ import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { SearchField } from '@/components/ui/SearchField';
-import type { PlaceSearchResult } from '@/domain/search/placeSearch';
+import type { GeoSearchResult } from '@/domain/search/geoSearch';
 import { MAX_QUERY_LENGTH } from '@/domain/search/textSearch';
-import { usePlaceSearch } from '@/hooks/usePlaceSearch';
+import { useGeoSearch } from '@/hooks/useGeoSearch';
 
-import { PlaceResults } from './PlaceResults';
+import { GeoResults } from './GeoResults';
 
-interface PlaceSearchPanelProps {
-  onSelect: (result: PlaceSearchResult) => void;
+interface GeoSearchPanelProps {
+  onSelect: (result: GeoSearchResult) => void;
 }
 
 /** Mounted only while the sheet is open, which keeps the gazetteer off the start-up path. */
-function PlaceSearchPanel({ onSelect }: PlaceSearchPanelProps) {
+function GeoSearchPanel({ onSelect }: GeoSearchPanelProps) {
   const [text, setText] = useState('');
   const query = useDeferredValue(text);
-  const searchPlaces = usePlaceSearch();
+  const searchGeoNames = useGeoSearch();
 
   function selectBestResult() {
-    const bestResult = searchPlaces?.(text)[0];
+    const bestResult = searchGeoNames?.(text)[0];
     if (bestResult) onSelect(bestResult);
   }
 
@@ -37,9 +37,9 @@ function PlaceSearchPanel({ onSelect }: PlaceSearchPanelProps) {
           onSubmitEditing={selectBestResult}
         />
       </View>
-      <PlaceResults
+      <GeoResults
         query={query}
-        searchPlaces={searchPlaces}
+        searchGeoNames={searchGeoNames}
         onChangeQuery={setText}
         onSelect={onSelect}
       />
@@ -47,16 +47,16 @@ function PlaceSearchPanel({ onSelect }: PlaceSearchPanelProps) {
   );
 }
 
-interface PlaceSearchSheetProps extends PlaceSearchPanelProps {
+interface GeoSearchSheetProps extends GeoSearchPanelProps {
   isVisible: boolean;
   /** Also called after `onSelect`. */
   onClose: () => void;
 }
 
-export function PlaceSearchSheet({ isVisible, onClose, onSelect }: PlaceSearchSheetProps) {
+export function GeoSearchSheet({ isVisible, onClose, onSelect }: GeoSearchSheetProps) {
   return (
     <BottomSheet isVisible={isVisible} isFullHeight title="Find a place" onClose={onClose}>
-      <PlaceSearchPanel
+      <GeoSearchPanel
         onSelect={(result) => {
           onSelect(result);
           onClose();

@@ -14,7 +14,7 @@ const EXAMPLE_QUERIES = [
 ];
 
 /** Shown before the user types. Fits above the keyboard of a small phone. */
-export function PlaceSuggestions({ onSelect }: { onSelect: (query: string) => void }) {
+export function GeoSuggestions({ onSelect }: { onSelect: (query: string) => void }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

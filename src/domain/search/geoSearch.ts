@@ -7,7 +7,7 @@ import { getStationFields } from './stationSearch';
 import { searchTable } from './textSearch';
 import { createTextTableInBatches, type SearchFields, type YieldThread } from './textTable';
 
-export interface PlaceSearchResult extends Coordinates {
+export interface GeoSearchResult extends Coordinates {
   kind: 'town' | 'waterbody' | 'station';
   name: string;
   state: string | null;
@@ -15,7 +15,7 @@ export interface PlaceSearchResult extends Coordinates {
   station?: Station;
 }
 
-export type PlaceSearch = (query: string) => PlaceSearchResult[];
+export type GeoSearch = (query: string) => GeoSearchResult[];
 
 /** A gazetteer entry is a candidate as it is, which saves copying 52,000 of them. */
 interface Candidate extends Omit<GazetteerEntry, 'state'> {
@@ -73,7 +73,7 @@ function getCandidateFields({ name, state, station }: Candidate): SearchFields {
   return station ? getStationFields(station) : { title: name, state };
 }
 
-function toResult({ kind, name, state, lat, lon, station }: Candidate): PlaceSearchResult {
+function toResult({ kind, name, state, lat, lon, station }: Candidate): GeoSearchResult {
   return { kind: kind ?? 'town', name, state, lat, lon, station };
 }
 
@@ -81,11 +81,11 @@ function toResult({ kind, name, state, lat, lon, station }: Candidate): PlaceSea
  * Returns the function that searches towns, waterbodies and stations together.
  * `gazetteer` is sorted by descending prominence.
  */
-export async function createPlaceSearch(
+export async function createGeoSearch(
   gazetteer: readonly GazetteerEntry[],
   stations: readonly Station[],
   yieldThread: YieldThread,
-): Promise<PlaceSearch> {
+): Promise<GeoSearch> {
   await yieldThread();
   const waterbodies = createWaterbodyCandidates(stations);
   await yieldThread();

@@ -4,7 +4,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 
 const TITLE_WIDTH_CLASSES = ['w-40', 'w-28', 'w-48', 'w-32'];
 
-export function PlaceResultsSkeleton() {
+export function GeoResultsSkeleton() {
   return (
     <View
       accessible
