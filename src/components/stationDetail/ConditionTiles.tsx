@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { MOON_PHASE_ICONS } from '@/components/station/moonPhaseIcons';
@@ -10,6 +11,7 @@ import type { Station } from '@/domain/station';
 import { formatDayOffset, POLAR_TEXTS } from '@/domain/sunText';
 import { getDayRange, type CalendarDate } from '@/domain/time';
 import type { Timeline } from '@/domain/timeline';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
 
 interface TileProps {
@@ -22,12 +24,13 @@ interface TileProps {
 }
 
 function Tile({ icon, title, value, suffix, caption }: TileProps) {
+  const hasLargeText = useIsNarrowLayout(300);
   return (
     <Card
       accessible
       role="group"
       aria-label={`${title}: ${[value, suffix].filter(Boolean).join(' ')}. ${caption}`}
-      className="flex-1 gap-0.5 px-3.5 py-3"
+      className={clsx('gap-0.5 px-3.5 py-3', hasLargeText ? 'w-full' : 'flex-1')}
     >
       <View className="mb-1 flex-row items-center gap-1.5">
         <Icon name={icon} size={16} color="textSecondary" />
@@ -104,10 +107,10 @@ export function ConditionTiles({ station, date, timeline }: ConditionTilesProps)
 
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <SunTiles station={station} date={date} />
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Tile
           icon={MOON_PHASE_ICONS[moon.name]}
           title="Moon"

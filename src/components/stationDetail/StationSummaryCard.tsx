@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,6 +13,7 @@ import { findBin, STATION_TYPE_LABELS, type StationVariant } from '@/domain/stat
 import type { StationFormatter } from '@/domain/stationFormatter';
 import type { CalendarDate } from '@/domain/time';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { PredictionState } from '@/hooks/usePredictions';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
 import type { PredictionErrorKind } from '@/services/predictionSource';
@@ -87,6 +89,7 @@ export function StationSummaryCard({
   cursorStore,
 }: StationSummaryCardProps) {
   const formatter = useStationFormatter(station);
+  const hasLargeText = useIsNarrowLayout(300);
   const nowMs = useCurrentTime();
   const cursorTimeMs = useStore(cursorStore, (cursor) => cursor.timeMs);
   const readout =
@@ -106,7 +109,12 @@ export function StationSummaryCard({
   if (namesBin) subtitleParts.push(formatter.formatVariant(variant));
 
   return (
-    <BlurCard className="w-[72%] min-w-[248px] items-center self-center px-2.5 py-3">
+    <BlurCard
+      className={clsx(
+        'min-w-[248px] items-center self-center px-2.5 py-3',
+        hasLargeText ? 'w-full' : 'w-[72%]',
+      )}
+    >
       <StationName name={station.name} />
       <Text variant="caption" className="text-center">
         {subtitleParts.join(' · ')}
