@@ -1,12 +1,15 @@
-import { addMonths } from 'date-fns/addMonths';
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-
 import { getMoonPhase, getSunTimes, type MoonPhase, type SunTimes } from './astronomy';
 import type { StationVariant } from './station';
 import type { StationFormatter } from './stationFormatter';
-import { getDayRange, listDates, toTimeRange, type CalendarDate, type DateRange } from './time';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  getDayRange,
+  listDates,
+  toTimeRange,
+  type CalendarDate,
+  type DateRange,
+} from './time';
 import { listEvents, type Timeline, type TimelineEvent } from './timeline';
 
 export const HIGHLIGHT_LABELS = {
@@ -33,11 +36,8 @@ const EXTREME_FRACTION = 0.1;
 
 /** The calendar month that lies `monthOffset` months after the month of `date`. */
 export function getMonthRange(date: CalendarDate, monthOffset = 0): DateRange {
-  const firstDay = addMonths(parseISO(`${date.slice(0, 7)}-01`), monthOffset);
-  return {
-    fromDate: lightFormat(firstDay, 'yyyy-MM-dd'),
-    toDate: lightFormat(endOfMonth(firstDay), 'yyyy-MM-dd'),
-  };
+  const fromDate = addCalendarMonths(`${date.slice(0, 7)}-01`, monthOffset);
+  return { fromDate, toDate: addCalendarDays(addCalendarMonths(fromDate, 1), -1) };
 }
 
 /** A minus tide is one below MLLW. On MSL, for example, nearly every low is negative. */

@@ -1,5 +1,3 @@
-import { least } from 'd3-array';
-
 import { findNearest, getBearingDeg, getDistanceNmi, type Coordinates, type Neighbor } from './geo';
 import type { Settings } from './settings';
 import type { Station } from './station';
@@ -24,7 +22,7 @@ export function findClosestStation(
   stations: readonly Station[],
   origin: Coordinates,
 ): Station | undefined {
-  return least(stations, (station) => getDistanceNmi(origin, station));
+  return findNearest(stations, origin, { limit: 1, radiusNmi: Infinity })[0]?.item;
 }
 
 /** "0.4 nmi NE" */

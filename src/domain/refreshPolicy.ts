@@ -6,6 +6,7 @@ import {
   createDateRange,
   DAY_MS,
   getCalendarDate,
+  getEnclosingRange,
   MINUTE_MS,
   toTimeRange,
   type TimeRange,
@@ -28,10 +29,7 @@ export function getOfflineRange(
       timeZone,
     ),
   );
-  return {
-    startMs: Math.min(...ranges.map((range) => range.startMs)),
-    endMs: Math.max(...ranges.map((range) => range.endMs)),
-  };
+  return getEnclosingRange(ranges);
 }
 
 /** The age is absolute because `fetchedAt` is in the future after the clock is set back. */

@@ -171,11 +171,15 @@ export function getDayRange(date: CalendarDate, timeZone: string): TimeRange {
   return toTimeRange({ fromDate: date, toDate: date }, timeZone);
 }
 
-/** The smallest range that contains `dateRange` in each of `timeZones`. */
-export function getCoveringRange(dateRange: DateRange, timeZones: string[]): TimeRange {
-  const ranges = timeZones.map((timeZone) => toTimeRange(dateRange, timeZone));
+/** The smallest range that contains each of `ranges`. */
+export function getEnclosingRange(ranges: TimeRange[]): TimeRange {
   return {
     startMs: Math.min(...ranges.map((range) => range.startMs)),
     endMs: Math.max(...ranges.map((range) => range.endMs)),
   };
+}
+
+/** The smallest range that contains `dateRange` in each of `timeZones`. */
+export function getCoveringRange(dateRange: DateRange, timeZones: string[]): TimeRange {
+  return getEnclosingRange(timeZones.map((timeZone) => toTimeRange(dateRange, timeZone)));
 }

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/contexts/DependencyProvider';
 import { findFavorite, getFavoriteVariant } from '@/domain/favorites';
-import type { Station } from '@/domain/station';
+import { getDefaultVariant, type Station } from '@/domain/station';
 
 /** The datum or bin that a favorite opens on; null when the station is not a favorite. */
 export function useFavoriteVariant(station: Station): string | null {
@@ -10,4 +10,9 @@ export function useFavoriteVariant(station: Station): string | null {
     const favorite = findFavorite(favorites, station.id);
     return favorite ? getFavoriteVariant(favorite, station) : null;
   });
+}
+
+/** A favorite's saved datum or bin, else the station's default. */
+export function usePreferredVariant(station: Station): string {
+  return useFavoriteVariant(station) ?? getDefaultVariant(station);
 }

@@ -1,10 +1,9 @@
-import { getDefaultVariant } from '@/domain/station';
 import type { StationLink } from '@/domain/stationLink';
 
-import { useFavoriteVariant } from './useFavoriteVariant';
+import { usePreferredVariant } from './useFavoriteVariant';
 
 /** The link's datum or bin, else the one that the favorite stores, else the station's default. */
 export function useLinkVariant({ station, variant }: StationLink): string {
-  const favoriteVariant = useFavoriteVariant(station);
-  return variant ?? favoriteVariant ?? getDefaultVariant(station);
+  const preferredVariant = usePreferredVariant(station);
+  return variant ?? preferredVariant;
 }

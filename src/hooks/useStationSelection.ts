@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useStores } from '@/contexts/DependencyProvider';
-import { getDefaultVariant } from '@/domain/station';
 import { toVariantParams, type StationLink } from '@/domain/stationLink';
 import type { CalendarDate } from '@/domain/time';
 import type { RootScreenProps } from '@/navigators/routes';
 
 import { useToday } from './useCurrentTime';
 import { useDisplayTimeZone } from './useDisplayTimeZone';
-import { useFavoriteVariant } from './useFavoriteVariant';
+import { usePreferredVariant } from './useFavoriteVariant';
 
 interface StationSelection {
   variant: string;
@@ -26,7 +25,7 @@ export function useStationSelection({ station, variant, date }: StationLink): St
   const { favorites } = useStores();
   const today = useToday(useDisplayTimeZone(station));
   // Read once, so that removing the star does not switch the variant on screen.
-  const [initialVariant] = useState(useFavoriteVariant(station) ?? getDefaultVariant(station));
+  const [initialVariant] = useState(usePreferredVariant(station));
 
   return {
     variant: variant ?? initialVariant,

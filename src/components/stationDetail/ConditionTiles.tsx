@@ -11,7 +11,7 @@ import type { Station } from '@/domain/station';
 import { formatDayOffset, POLAR_TEXTS } from '@/domain/sunText';
 import { getDayRange, type CalendarDate } from '@/domain/time';
 import type { Timeline } from '@/domain/timeline';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useHasLargeText } from '@/hooks/useIsNarrowLayout';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
 
 interface TileProps {
@@ -24,7 +24,7 @@ interface TileProps {
 }
 
 function Tile({ icon, title, value, suffix, caption }: TileProps) {
-  const hasLargeText = useIsNarrowLayout(300);
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       accessible

@@ -13,7 +13,7 @@ import { findBin, STATION_TYPE_LABELS, type StationVariant } from '@/domain/stat
 import type { StationFormatter } from '@/domain/stationFormatter';
 import type { CalendarDate } from '@/domain/time';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useHasLargeText } from '@/hooks/useIsNarrowLayout';
 import type { PredictionState } from '@/hooks/usePredictions';
 import { useStationFormatter } from '@/hooks/useStationFormatter';
 import type { PredictionErrorKind } from '@/services/predictionSource';
@@ -89,7 +89,7 @@ export function StationSummaryCard({
   cursorStore,
 }: StationSummaryCardProps) {
   const formatter = useStationFormatter(station);
-  const hasLargeText = useIsNarrowLayout(300);
+  const hasLargeText = useHasLargeText();
   const nowMs = useCurrentTime();
   const cursorTimeMs = useStore(cursorStore, (cursor) => cursor.timeMs);
   const readout =
